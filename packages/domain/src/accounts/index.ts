@@ -1,0 +1,3 @@
+export * from './districts';
+export * from './permissions';
+export * from './users';

@@ -1,0 +1,5 @@
+export * from './calendar';
+export * from './errors';
+export * from './format';
+export * from './input';
+export * from './schemas';

@@ -1,0 +1,84 @@
+import * as z from 'zod';
+
+export const MAX_NAME_LENGTH = 120;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_PAGE_SIZE = 200;
+const DEFAULT_PAGE_SIZE = 50;
+
+/** Response header with the server's clock in epoch milliseconds; clients derive statuses from it. */
+export const SERVER_TIME_HEADER = 'x-server-time';
+
+/** PostgreSQL rejects NUL characters in `text` and unpaired surrogates in `jsonb`. */
+function isStorableText(text: string): boolean {
+  return !text.includes('\0') && !/[\uD800-\uDFFF]/u.test(text);
+}
+
+function hasSupportedYear(isoText: string): boolean {
+  return isoText >= '1970' && isoText < '2200';
+}
+
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters`)
+    .refine(isStorableText, 'Contains a character that cannot be saved');
+}
+
+export const idSchema = z.guid('Choose one from the list').toLowerCase();
+export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter a name');
+export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
+export const instantSchema = z.iso
+  .datetime({ offset: true })
+  .refine(hasSupportedYear, 'Use a year from 1970 to 2199');
+export const localDateSchema = z.iso.date().refine(hasSupportedYear, 'Use a year from 1970 to 2199');
+
+export function createRangeSchema(min: number, max: number): z.ZodNumber {
+  const message = `Enter a number from ${min} to ${max}`;
+  return z.number(message).min(min, message).max(max, message);
+}
+
+export const latitudeSchema = createRangeSchema(-90, 90);
+export const longitudeSchema = createRangeSchema(-180, 180);
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export const pageQuerySchema = z.object({
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+  cursor: z.string().max(2000).optional(),
+});
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor?: string | undefined;
+}
+
+export function createPageSchema<Item>(itemSchema: z.ZodType<Item, Item>): z.ZodType<Page<Item>, Page<Item>> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().optional() });
+}
+
+/** Values of the `event` field on a district's event stream. */
+export const streamTopics = [
+  'station',
+  'gate',
+  'gateCommand',
+  'dispatchPlan',
+  'event',
+  'camera',
+  'workOrder',
+  'notification',
+  'deletion',
+] as const;
+export type StreamTopic = (typeof streamTopics)[number];
+
+export const tileMetadataSchema = z.object({
+  /** Highest zoom level that has tiles; null if the server has none. */
+  maxZoom: z.number().nullable(),
+  /** Plain text. */
+  attribution: z.string(),
+});
+export type TileMetadata = z.infer<typeof tileMetadataSchema>;

@@ -1,0 +1,4 @@
+export * from './intervals';
+export * from './scheduling';
+export * from './schemas';
+export * from './status';
