@@ -1,0 +1,79 @@
+import {
+  addFeeRate,
+  type District,
+  type DistrictCreate,
+  type DistrictUpdate,
+  getFeeRate,
+  type Page,
+  type PageQuery,
+  toLocalDate,
+  type User,
+} from '@headgate/domain';
+import type { ServerContext } from '../../context';
+import type { Database } from '../../db/client';
+import { mapPage } from '../../db/pagination';
+import { createFieldError } from '../../errors';
+import * as repository from './repository';
+
+function getCurrentMonth(nowMs: number, timeZone: string): string {
+  return toLocalDate(nowMs, timeZone).slice(0, 7);
+}
+
+function toDistrict(row: repository.DistrictRow, nowMs: number): District {
+  return { ...row, feeRatePerM3: getFeeRate(row.feeRates, getCurrentMonth(nowMs, row.timeZone)) };
+}
+
+function getAccessibleIds(user: User): string[] | undefined {
+  return user.role === 'admin' ? undefined : user.districtIds;
+}
+
+async function resolveTimeZone(db: Database, timeZone: string): Promise<string> {
+  const name = await repository.findTimeZoneName(db, timeZone);
+  if (!name) throw createFieldError('timeZone', 'The database does not know this time zone');
+  return name;
+}
+
+export async function listUserDistricts({ db, clock }: ServerContext, user: User): Promise<District[]> {
+  return (await repository.listDistrictRows(db, getAccessibleIds(user))).map((row) =>
+    toDistrict(row, clock.now()),
+  );
+}
+
+export async function listDistricts(
+  { db, clock }: ServerContext,
+  user: User,
+  query: PageQuery,
+): Promise<Page<District>> {
+  return mapPage(await repository.listDistrictPage(db, getAccessibleIds(user), query), (row) =>
+    toDistrict(row, clock.now()),
+  );
+}
+
+export async function createDistrict(
+  { db, clock }: ServerContext,
+  { feeRatePerM3, ...values }: DistrictCreate,
+): Promise<District> {
+  const row = await repository.insertDistrict(db, {
+    ...values,
+    timeZone: await resolveTimeZone(db, values.timeZone),
+    feeRates: [{ effectiveMonth: null, feeRatePerM3 }],
+  });
+  return toDistrict(row, clock.now());
+}
+
+export function updateDistrict(
+  { runTransaction, clock }: ServerContext,
+  id: string,
+  { feeRatePerM3, feeRateEffectiveMonth, ...values }: DistrictUpdate,
+): Promise<District> {
+  return runTransaction(async (tx) => {
+    if (feeRateEffectiveMonth && !feeRatePerM3) throw createFieldError('feeRatePerM3', 'Enter the new rate');
+    const previous = await repository.lockDistrict(tx, id);
+    const nowMs = clock.now();
+    const timeZone = values.timeZone ? await resolveTimeZone(tx, values.timeZone) : previous.timeZone;
+    const feeRates = feeRatePerM3
+      ? addFeeRate(previous.feeRates, feeRateEffectiveMonth ?? getCurrentMonth(nowMs, timeZone), feeRatePerM3)
+      : previous.feeRates;
+    return toDistrict(await repository.updateDistrictRow(tx, id, { ...values, timeZone, feeRates }), nowMs);
+  });
+}

@@ -1,0 +1,33 @@
+import { getCommandTargetPct } from '@headgate/domain';
+import { getTestInstant, test as baseTest } from './fixtures';
+
+export const test = baseTest.extend({
+  /** The lead's calls for plans on `gate`. Times are `HH:mm` on the test date. */
+  plans: ({ district, lead, gate }, provide) => {
+    const path = `${district.path}/dispatch-plans`;
+    const buildBody = (startTime, endTime, values = {}) => ({
+      gateId: gate.id,
+      targetPct: 40,
+      startAt: getTestInstant(startTime),
+      endAt: getTestInstant(endTime),
+      ...values,
+    });
+    return provide({
+      path,
+      create: (startTime, endTime, values) => lead.post(path, buildBody(startTime, endTime, values)),
+      requestCreate: (startTime, endTime, values) =>
+        lead.request('POST', path, buildBody(startTime, endTime, values)),
+      requestUpdate: (plan, values) =>
+        lead.request('PATCH', `${path}/${plan.id}`, { version: plan.version, ...values }),
+      requestCancel: (plan) => lead.request('POST', `${path}/${plan.id}/cancel`),
+      load: (plan) => lead.get(`${path}/${plan.id}`),
+      list: async (query) => (await lead.get(`${path}?${query}`)).items,
+    });
+  },
+  /** Acknowledges the gate's pending command as having reached its target. */
+  completeCommand: ({ gate }, provide) =>
+    provide(async () => {
+      const [command] = await gate.pollCommands();
+      await gate.acknowledge(command, 'idle', getCommandTargetPct(command) ?? 50);
+    }),
+});

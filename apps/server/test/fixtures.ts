@@ -1,0 +1,32 @@
+import { test as baseTest } from 'vitest';
+import { createTestDatabase } from './database';
+import { startTestServer } from './testServer';
+
+export { getTestInstant, TEST_DATE } from './testServer';
+
+/** Each test gets a new server on an empty database, with the clock at 09:00 UTC on `TEST_DATE`. */
+export const test = baseTest.extend({
+  database: [
+    async ({}, provide) => {
+      const database = await createTestDatabase();
+      await provide(database);
+      await database.drop();
+    },
+    { scope: 'file' },
+  ],
+  server: async ({ database }, provide) => {
+    await database.deleteAllRows();
+    const server = await startTestServer(database.url);
+    await provide(server);
+    await server.stop();
+  },
+  district: async ({ server }, provide) => provide(await server.addDistrict()),
+  lead: ({ district }, provide) => provide(district.lead),
+  station: async ({ district }, provide) => provide(await district.addStation({ levelMax: 3, flowMax: 6 })),
+  gate: async ({ district }, provide) => provide(await district.addGate()),
+});
+
+/** Returns the pattern of an error response, for `toMatchObject`. */
+export function matchError(status, code, details?) {
+  return { status, body: { code, ...(details && { details }) } };
+}

@@ -1,0 +1,21 @@
+import type { ServerContext } from '@headgate/server/context';
+import { districts, users } from '@headgate/server/db/schema/accounts';
+import { type DemoDistrict, loadDemoDistrict } from './demoDistrict';
+import { seedInventory } from './inventory';
+import { seedPlanHistory, topUpPlans } from './plans';
+import { seedReadings } from './readings';
+
+/** Seeds an empty database; in any other, only tops up the demo district's plans. */
+export async function prepareDemoData(context: ServerContext): Promise<DemoDistrict> {
+  const isEmpty = (await context.db.$count(districts)) + (await context.db.$count(users)) === 0;
+  if (isEmpty) {
+    console.log('Seeding the demo district…');
+    await seedInventory(context);
+    const newDistrict = await loadDemoDistrict(context);
+    await seedReadings(newDistrict);
+    await seedPlanHistory(newDistrict);
+  }
+  const demo = await loadDemoDistrict(context);
+  await topUpPlans(demo);
+  return demo;
+}

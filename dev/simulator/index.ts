@@ -1,0 +1,72 @@
+import { MAX_READINGS_PER_REQUEST, MINUTE_MS, SECOND_MS, toEpochMs } from '@headgate/domain';
+import { type DemoStation, demoStations, getDemoDeviceKey, nominalOpenings } from '../demo/district';
+import { scenarioDefinitions, type ScenarioEffect, type ScenarioName } from '../scenarios';
+import type { DemoDistrict } from '../seed/demoDistrict';
+import { createDeviceRequest, runDeviceLoop } from './deviceClient';
+import { runGateController } from './gateController';
+import { listSampleTimes, simulateReading } from './hydraulics';
+
+const LIVE_INTERVAL_MS = 10 * SECOND_MS;
+const BACKFILL_STEP_MS = 15 * MINUTE_MS;
+
+/** Plays the demo district's loggers and gate controllers over the device API until the server shuts down. */
+export function startSimulator(
+  demo: DemoDistrict,
+  serverUrl: string,
+  activeScenarios: ReadonlySet<ScenarioName>,
+): void {
+  const signal = demo.context.shutdownSignal;
+  const openings = { ...nominalOpenings };
+
+  function startStation(station: DemoStation): void {
+    const row = demo.stations.get(station.name);
+    if (!row) return;
+    const request = createDeviceRequest(serverUrl, getDemoDeviceKey(station), signal);
+    const hasEffect = (effect: ScenarioEffect): boolean =>
+      [...activeScenarios].some(
+        (name) =>
+          scenarioDefinitions[name].stationName === station.name &&
+          scenarioDefinitions[name].effect === effect,
+      );
+    let lastReadingMs = toEpochMs(row.flowAt ?? row.levelAt ?? Date.now());
+
+    /** Like a real logger, first sends what it recorded while it could not reach the server. */
+    async function sendReadings(): Promise<void> {
+      if (hasEffect('offline')) return;
+      const nowMs = Date.now();
+      const timesMs = [...listSampleTimes(lastReadingMs, nowMs, BACKFILL_STEP_MS), nowMs].slice(
+        0,
+        MAX_READINGS_PER_REQUEST,
+      );
+      const readings = timesMs.map((atMs) =>
+        simulateReading(station, atMs, openings, hasEffect('alarm') && atMs === nowMs),
+      );
+      await request('POST', '/readings', { readings });
+      lastReadingMs = Math.max(...timesMs);
+    }
+
+    const { gateName } = station;
+    const gate = gateName && demo.gates.get(gateName);
+    if (gateName && gate) {
+      openings[gateName] = gate.openingPct ?? openings[gateName];
+      const onMove = (openingPct: number): Promise<void> => {
+        openings[gateName] = openingPct;
+        return sendReadings();
+      };
+      void runGateController(
+        {
+          gateId: gate.id,
+          openingPct: openings[gateName],
+          request,
+          onMove,
+          isFaulted: () => hasEffect('fault'),
+          isOffline: () => hasEffect('offline'),
+        },
+        signal,
+      );
+    }
+    void runDeviceLoop(signal, LIVE_INTERVAL_MS, sendReadings);
+  }
+
+  demoStations.forEach(startStation);
+}
