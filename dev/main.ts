@@ -7,7 +7,7 @@ import { ensureDatabase } from './database';
 import { startPhoneLink } from './fakes/phoneLink';
 import { startPhoneBundler, startPreviewBundler, waitForBundler } from './metro';
 import { assertPortFree, getLanAddress } from './network';
-import { scenarioDefinitions, scenarioNames } from './scenarios';
+import { defaultScenarioNames } from './scenarios';
 import { prepareDemoData } from './seed';
 import { createDevServer, loadDevConfig } from './server';
 import { startSimulator } from './simulator';
@@ -31,9 +31,9 @@ async function startDevelopment(isPhoneMode: boolean): Promise<void> {
   const { app, context, jobRunner } = await createDevServer(config);
   const demo = await prepareDemoData(context);
   await app.listen({ host: isPhoneMode ? '0.0.0.0' : config.host, port: config.port });
+  const activeScenarios = new Set(defaultScenarioNames);
+  await startSimulator(demo, serverUrl, activeScenarios);
   jobRunner.start();
-  const activeScenarios = new Set(scenarioNames.filter((name) => scenarioDefinitions[name].isDefault));
-  startSimulator(demo, serverUrl, activeScenarios);
 
   const phoneLink = await startPhoneLink(config.port);
   const controlUrl = await startControlServer(demo, activeScenarios, phoneLink);

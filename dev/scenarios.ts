@@ -42,3 +42,4 @@ export type ScenarioName = keyof typeof scenarioDefinitions;
 export type ScenarioEffect = (typeof scenarioDefinitions)[ScenarioName]['effect'];
 
 export const scenarioNames = Object.keys(scenarioDefinitions) as ScenarioName[];
+export const defaultScenarioNames = scenarioNames.filter((name) => scenarioDefinitions[name].isDefault);

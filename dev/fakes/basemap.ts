@@ -16,7 +16,7 @@ const PIXEL_RATIO = 2;
 /** A quarter section, the size of one centre pivot. */
 const FIELD_SIZE_KM = 0.8;
 const MIN_FIELD_ZOOM = 9;
-const cropColors = ['#D3E3BA', '#CCDFB2', '#DAE7C4', '#D3E3BA', '#E4E5C6', '#E9E4D2'];
+const cropColors = ['#D5E8CE', '#D0E5CA', '#DBEBD3', '#D5E8CE', '#DFEAD3', '#E7E8DC'];
 const colors = {
   ground: '#F0EDE4',
   boundary: '#F6F4EC',
@@ -98,7 +98,7 @@ function pickCropColor(seed: number): string | undefined {
 }
 
 function drawParcels(x: number, y: number, width: number, height: number, seed: number): string {
-  if (width * height < 0.03 + 0.3 * hashToUnit(seed) ** 2) {
+  if (width * height < 0.05 + 0.5 * hashToUnit(seed) ** 2) {
     return `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${pickCropColor(seed)}"/>`;
   }
   const ratio = 0.3 + 0.4 * hashToUnit(seed, 1);
@@ -150,7 +150,7 @@ function drawFields(viewport: Viewport): string {
     if (row % 4 === 0) roads += `M${x} ${y}h${FIELD_SIZE_KM}`;
     const seed = Math.floor(hashToUnit(column, row) * 1e6);
     const hasPivot = hashToUnit(seed, 4) < 0.62 && !crossedFields.has(`${column},${row}`);
-    const ground = `<rect x="${x}" y="${y}" width="${FIELD_SIZE_KM}" height="${FIELD_SIZE_KM}" fill="#E9E9D6"/>`;
+    const ground = `<rect x="${x}" y="${y}" width="${FIELD_SIZE_KM}" height="${FIELD_SIZE_KM}" fill="#E8ECE0"/>`;
     return hasPivot
       ? ground + drawPivot(x + FIELD_SIZE_KM / 2, y + FIELD_SIZE_KM / 2, seed, pixelKm < 0.01)
       : drawParcels(x, y, FIELD_SIZE_KM, FIELD_SIZE_KM, seed);

@@ -19,7 +19,7 @@ export function simulateReading(
   station: DemoStation,
   atMs: number,
   openings: Record<DemoGateName, number> = nominalOpenings,
-  isFlooded = false,
+  floodFraction = 0,
 ): SimulatedReading {
   const seed = Math.round(station.nominalFlowM3s * 100);
   const getGateRatio = (name: DemoGateName | undefined): number =>
@@ -33,9 +33,9 @@ export function simulateReading(
       0.006 * sampleNoise(atMs / (MINUTE_MS / 3), seed)) *
     getGateRatio(station.gateName) ** 0.6 *
     getGateRatio(station.upstreamGateName) ** (station.gateName ? 0.2 : 0.6);
-  const levelM = isFlooded
-    ? getLevelLimit(station) * (1.03 + 0.04 * flowRatio)
-    : station.nominalLevelM * (0.45 + 0.55 * Math.sqrt(flowRatio));
+  const normalLevelM = station.nominalLevelM * (0.3 + 0.7 * flowRatio ** 0.6);
+  const floodLevelM = getLevelLimit(station) * (1.03 + 0.04 * flowRatio);
+  const levelM = normalLevelM + (floodLevelM - normalLevelM) * floodFraction;
   return {
     at: toIsoString(atMs),
     flowM3s: station.kind === 'level' ? undefined : roundValue(station.nominalFlowM3s * flowRatio),

@@ -7,18 +7,22 @@ import { runGateController } from './gateController';
 import { listSampleTimes, simulateReading } from './hydraulics';
 
 const LIVE_INTERVAL_MS = 10 * SECOND_MS;
+const FLOOD_RISE_MS = 600 * MINUTE_MS;
 const BACKFILL_STEP_MS = 15 * MINUTE_MS;
 
-/** Plays the demo district's loggers and gate controllers over the device API until the server shuts down. */
-export function startSimulator(
+/**
+ * Plays the demo district's loggers and gate controllers over the device API until the server shuts down.
+ * Resolves when the loggers have backfilled the time since their last reading.
+ */
+export async function startSimulator(
   demo: DemoDistrict,
   serverUrl: string,
   activeScenarios: ReadonlySet<ScenarioName>,
-): void {
+): Promise<void> {
   const signal = demo.context.shutdownSignal;
   const openings = { ...nominalOpenings };
 
-  function startStation(station: DemoStation): void {
+  async function startStation(station: DemoStation): Promise<void> {
     const row = demo.stations.get(station.name);
     if (!row) return;
     const request = createDeviceRequest(serverUrl, getDemoDeviceKey(station), signal);
@@ -39,7 +43,12 @@ export function startSimulator(
         MAX_READINGS_PER_REQUEST,
       );
       const readings = timesMs.map((atMs) =>
-        simulateReading(station, atMs, openings, hasEffect('alarm') && atMs === nowMs),
+        simulateReading(
+          station,
+          atMs,
+          openings,
+          hasEffect('alarm') ? Math.max(0, 1 - (nowMs - atMs) / FLOOD_RISE_MS) ** 2 : 0,
+        ),
       );
       await request('POST', '/readings', { readings });
       lastReadingMs = Math.max(...timesMs);
@@ -65,8 +74,10 @@ export function startSimulator(
         signal,
       );
     }
+    // The loop reports a failure.
+    await Promise.allSettled([sendReadings()]);
     void runDeviceLoop(signal, LIVE_INTERVAL_MS, sendReadings);
   }
 
-  demoStations.forEach(startStation);
+  await Promise.all(demoStations.map(startStation));
 }

@@ -82,7 +82,7 @@ export const spacing = { gutter: 16, cardPadding: 15, gap: 9 } as const;
 export const heights = { button: 54, input: 46, touchTarget: 44, chip: 34, badge: 22, tabBar: 66 } as const;
 
 /** CSS filter that turns light map tiles into the dark basemap. */
-export const DARK_TILE_FILTER = 'invert(1) hue-rotate(180deg) saturate(0.75) brightness(1.05)';
+export const DARK_TILE_FILTER = 'invert(1) hue-rotate(180deg) saturate(0.8) contrast(0.88)';
 
 const toneColorKeys = {
   primary: 'primaryText',

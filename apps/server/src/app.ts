@@ -10,6 +10,8 @@ import { registerAuthorization } from './plugins/authorization';
 import { registerErrorHandling, sendError, serializeError } from './plugins/errorHandling';
 import { MAX_JSON_BODY_BYTES, registerHttpPlugins } from './plugins/http';
 
+const REQUEST_DRAIN_TIMEOUT_MS = 3000;
+
 export interface Server {
   app: HttpServer;
   context: ServerContext;
@@ -48,6 +50,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
 
   app.addHook('preClose', async () => {
     shutdownController.abort();
+    // Node does not treat a connection that has sent no request as idle, and would wait for it.
+    setTimeout(() => app.server.closeAllConnections(), REQUEST_DRAIN_TIMEOUT_MS).unref();
     await jobRunner.stop();
   });
   app.addHook('onClose', async () => {

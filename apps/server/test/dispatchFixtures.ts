@@ -30,4 +30,11 @@ export const test = baseTest.extend({
       const [command] = await gate.pollCommands();
       await gate.acknowledge(command, 'idle', getCommandTargetPct(command) ?? 50);
     }),
+  advanceTo: ({ server }, provide) => provide((time) => server.advanceTo(getTestInstant(time))),
+  restartAt: ({ server }, provide) => provide((time) => server.restartAt(getTestInstant(time))),
+  requestCommand: ({ lead, gate }, provide) =>
+    provide((body) => lead.request('POST', `/gates/${gate.id}/commands`, body)),
+  /** Returns the gate's commands as targets and action names, oldest first. */
+  listSent: ({ gate }, provide) =>
+    provide(async () => (await gate.listCommands()).map(({ action, targetPct }) => targetPct ?? action)),
 });

@@ -37,13 +37,11 @@ const plansArbitrary = fc
       .reverse();
   });
 
-const candidateArbitrary = fc
-  .tuple(fc.nat(60), fc.integer({ min: 1, max: 10 }))
-  .map(([start, duration]) => ({
-    gateId: 'gate',
-    startMs: start * MINUTE_MS,
-    endMs: (start + duration) * MINUTE_MS,
-  }));
+const candidateArbitrary = fc.tuple(fc.nat(60), fc.integer({ min: 1, max: 10 })).map(([start, duration]) => ({
+  gateId: 'gate',
+  startMs: start * MINUTE_MS,
+  endMs: (start + duration) * MINUTE_MS,
+}));
 
 test('two plans conflict exactly when they share a minute', () => {
   fc.assert(

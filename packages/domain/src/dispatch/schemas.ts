@@ -109,6 +109,8 @@ export const planQuerySchema = pageQuerySchema.extend({
     .optional(),
   from: instantSchema.optional(),
   to: instantSchema.optional(),
+  /** Only plans that start at or after this instant. */
+  startFrom: instantSchema.optional(),
 });
 export type PlanQuery = z.infer<typeof planQuerySchema>;
 

@@ -95,7 +95,7 @@ export async function findPlan(
 export async function listPlanPage(
   db: Database,
   districtId: string,
-  { gateId, status, from, to, limit, cursor }: PlanQuery,
+  { gateId, status, from, to, startFrom, limit, cursor }: PlanQuery,
   nowMs: number,
 ): Promise<Page<PlanView>> {
   const condition = and(
@@ -104,6 +104,7 @@ export async function listPlanPage(
     status && or(...status.map((item) => matchStatus(item, nowMs))),
     from ? matchEndAfter(from) : undefined,
     to ? lt(plans.startAt, to) : undefined,
+    startFrom ? gte(plans.startAt, startFrom) : undefined,
     planKeyset.getCursorCondition(cursor),
   );
   return planKeyset.toPage(await selectPlans(db, condition, limit + 1), limit);
