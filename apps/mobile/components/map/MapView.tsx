@@ -1,0 +1,57 @@
+import type { Coordinates } from '@headgate/domain';
+import { useQuery } from '@tanstack/react-query';
+import { type ReactNode, type Ref, useEffect, useImperativeHandle } from 'react';
+import { useAdapters } from '@/contexts/AdaptersContext';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useWebViewChannel } from '@/hooks/useWebViewChannel';
+import { getApiUrl } from '@/services/apiClient';
+import { fetchTileMetadata } from '@/services/stationApi';
+import { mapPageHtml } from '@/webviews/generated/map';
+import type { MapHostMessage, MapPageMessage, MapSite } from '@/webviews/map/protocol';
+
+export interface MapViewHandle {
+  fitContent: () => void;
+}
+
+interface MapViewProps {
+  ref?: Ref<MapViewHandle>;
+  /** Must be memoized. */
+  sites?: MapSite[];
+  selectedId?: string | null;
+  pin?: Coordinates | null;
+  /** Heights that other controls cover; the map keeps its content and the selection clear of them. */
+  topInset?: number;
+  bottomInset?: number;
+  onMessage: (message: MapPageMessage) => void;
+}
+
+/** The Leaflet page. It fills its parent. */
+export function MapView({
+  ref,
+  sites,
+  selectedId = null,
+  pin = null,
+  topInset = 0,
+  bottomInset = 0,
+  onMessage,
+}: MapViewProps): ReactNode {
+  const { WebViewHost } = useAdapters();
+  const { scheme } = useTheme();
+  const { hostProps, postToPage } = useWebViewChannel<MapHostMessage, MapPageMessage>(onMessage);
+  const metadata = useQuery({ queryKey: ['tileMetadata'], queryFn: fetchTileMetadata }).data;
+
+  useEffect(
+    () => postToPage({ type: 'setViewport', insets: { top: topInset, bottom: bottomInset }, selectedId }),
+    [postToPage, topInset, bottomInset, selectedId],
+  );
+  useEffect(() => postToPage({ type: 'setPin', pin }), [postToPage, pin]);
+  useEffect(() => sites && postToPage({ type: 'setSites', sites }), [postToPage, sites]);
+  // Last, so that tiles are first requested for the fitted view.
+  useEffect(
+    () => postToPage({ type: 'setBasemap', scheme, tileUrl: getApiUrl('/tiles/{z}/{x}/{y}.png'), metadata }),
+    [postToPage, scheme, metadata],
+  );
+  useImperativeHandle(ref, () => ({ fitContent: () => postToPage({ type: 'fitContent' }) }), [postToPage]);
+
+  return <WebViewHost {...hostProps} html={mapPageHtml} label="Map" />;
+}

@@ -1,0 +1,41 @@
+import { formatNumber, formatPercent, type Gate, metricDefinitions, type Station } from '@headgate/domain';
+import { describeGatePosition, getGateBadge } from '@/components/gates/gateStatus';
+import { getLeadingMetric, stationBadges } from '@/components/stations/stationStatus';
+import { groupBy } from '@/utils/collections';
+import type { MapMarker, MapSite } from '@/webviews/map/protocol';
+
+const stationIcons = { online: 'waves', alarm: 'alert', offline: 'offline' } as const;
+
+function toStationMarker(station: Station): MapMarker {
+  const { id, name, status } = station;
+  const { valueKey, unit } = metricDefinitions[getLeadingMetric(station)];
+  const text = status === 'offline' ? 'Offline' : `${formatNumber(station[valueKey])} ${unit}`;
+  const label = `Station ${name}, ${status}${status === 'offline' ? '' : `, ${text}`}`;
+  return { id, icon: stationIcons[status], tone: stationBadges[status].tone, text, label };
+}
+
+function toGateMarker(gate: Gate): MapMarker {
+  const { tone, label } = getGateBadge(gate);
+  const parts = [gate.openingPct !== null && formatPercent(gate.openingPct), tone !== 'success' && label];
+  return {
+    id: gate.id,
+    icon: 'gate',
+    tone,
+    text: parts.filter(Boolean).join(' · '),
+    label: `${gate.name}, ${describeGatePosition(gate)}`,
+  };
+}
+
+export function buildMapSites(stations: readonly Station[], gates: readonly Gate[]): MapSite[] {
+  const gatesByStation = groupBy(gates, ({ stationId }) => stationId);
+  return stations.map((station) => {
+    const { id, name, lat, lng } = station;
+    return {
+      id,
+      name,
+      lat,
+      lng,
+      markers: [toStationMarker(station), ...(gatesByStation.get(id) ?? []).map(toGateMarker)],
+    };
+  });
+}

@@ -1,0 +1,28 @@
+import { getStationMetrics, type Station, stationKindLabels } from '@headgate/domain';
+import type { ReactNode } from 'react';
+import { CardHeader } from '@/components/ui/CardHeader';
+import { Row } from '@/components/ui/Stack';
+import { useNow } from '@/hooks/useNow';
+import { useAppNavigation } from '@/navigation/types';
+import { MetricValue } from './MetricValue';
+import { describeLastReading, stationBadges } from './stationStatus';
+
+/** Content of the map's card for a station. */
+export function StationCard({ station }: { station: Station }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <CardHeader
+        title={station.name}
+        subtitle={`${stationKindLabels[station.kind]} · ${describeLastReading(station, useNow())}`}
+        badge={stationBadges[station.status]}
+        onPress={() => navigation.navigate('StationDetail', { stationId: station.id })}
+      />
+      <Row gap={28} wrap>
+        {getStationMetrics(station.kind).map((metric) => (
+          <MetricValue key={metric} station={station} metric={metric} variant="display" hasLabel />
+        ))}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { compareByName, type Station } from '@headgate/domain';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { CommandHistory } from '@/components/gates/CommandHistory';
+import { GateNameSheet } from '@/components/gates/GateNameSheet';
+import { describeGatePosition, getGateBadge } from '@/components/gates/gateStatus';
+import { GateIcon } from '@/components/ui/icons';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { GateScheduleLine } from '@/components/dispatch/GateSchedule';
+import { usePermission } from '@/contexts/SessionContext';
+import { useGates } from '@/hooks/useGates';
+import { useAppNavigation } from '@/navigation/types';
+
+const RECENT_COMMAND_COUNT = 3;
+
+export function StationEquipment({ station }: { station: Station }): ReactNode {
+  const navigation = useAppNavigation();
+  const canAdminister = usePermission('system:administer');
+  const gates =
+    useGates((items) => items.filter(({ stationId }) => stationId === station.id).sort(compareByName)).data ??
+    [];
+  const [isAddingGate, setIsAddingGate] = useState(false);
+
+  return (
+    <>
+      <SectionTitle>On site</SectionTitle>
+      <ListCard>
+        {gates.map((gate) => (
+          <ListRow
+            key={gate.id}
+            icon={GateIcon}
+            tone={getGateBadge(gate).tone}
+            title={gate.name}
+            subtitle={describeGatePosition(gate)}
+            onPress={() => navigation.navigate('GateDetail', { gateId: gate.id })}
+          >
+            <GateScheduleLine gate={gate} />
+          </ListRow>
+        ))}
+        {canAdminister && (
+          <ListRow icon={Plus} tone="primary" title="Add gate" onPress={() => setIsAddingGate(true)} />
+        )}
+        <ListRow
+          icon={MapPin}
+          title="Show on the map"
+          subtitle={`${station.lat.toFixed(5)}, ${station.lng.toFixed(5)}`}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Map', params: { selectedId: station.id } })}
+        />
+      </ListCard>
+      {gates.map(
+        (gate) =>
+          gate.lastCommandId && (
+            <CommandHistory
+              key={gate.id}
+              gate={gate}
+              limit={RECENT_COMMAND_COUNT}
+              title={gates.length > 1 ? `Recent commands · ${gate.name}` : 'Recent commands'}
+            />
+          ),
+      )}
+      {isAddingGate && <GateNameSheet stationId={station.id} onClose={() => setIsAddingGate(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import './polyfills';
+import { registerRootComponent } from 'expo';
+import { lockAsync, OrientationLock } from 'expo-screen-orientation';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+import { nativeAdapters } from './adapters/native';
+import { App } from './App';
+import { setApiUrl } from './services/apiClient';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
+setApiUrl(apiUrl);
+
+void preventAutoHideAsync();
+// Only full-screen video rotates.
+void lockAsync(OrientationLock.PORTRAIT_UP);
+
+registerRootComponent(() => createElement(App, { adapters: nativeAdapters }));

@@ -1,0 +1,37 @@
+import type { Coordinates, TileMetadata } from '@headgate/domain';
+import type { ColorScheme, Tone } from '@headgate/theme';
+
+export interface MapMarker {
+  /** Id of the station or gate. */
+  id: string;
+  icon: 'waves' | 'alert' | 'offline' | 'gate';
+  tone: Tone;
+  text: string;
+  /** Accessible name. */
+  label: string;
+}
+
+/** A station's position, with its own marker and those of its gates stacked under the name. */
+export interface MapSite extends Coordinates {
+  id: string;
+  name: string;
+  markers: MapMarker[];
+}
+
+/** Heights that the host covers with its own controls. */
+export interface MapInsets {
+  top: number;
+  bottom: number;
+}
+
+export type MapHostMessage =
+  | { type: 'setBasemap'; scheme: ColorScheme; tileUrl: string; metadata: TileMetadata | undefined }
+  | { type: 'setSites'; sites: MapSite[] }
+  | { type: 'setViewport'; insets: MapInsets; selectedId: string | null }
+  | { type: 'setPin'; pin: Coordinates | null }
+  | { type: 'fitContent' };
+
+export type MapPageMessage =
+  | { type: 'markerPress'; id: string }
+  | { type: 'namePress'; id: string }
+  | { type: 'mapPress'; coordinates: Coordinates };

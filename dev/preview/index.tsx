@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
+import { App } from '@/App';
+import { setApiUrl } from '@/services/apiClient';
+import { browserAdapters } from './adapters';
+import { Workbench } from './workbench/Workbench';
+
+const MIN_WORKBENCH_WIDTH = 900;
+
+// Browser tests run one build against many servers.
+setApiUrl(
+  new URLSearchParams(location.search).get('server') ?? process.env.EXPO_PUBLIC_API_URL ?? location.origin,
+);
+// Hides inactive tabs, as on a phone.
+enableScreens();
+
+registerRootComponent(
+  window.innerWidth >= MIN_WORKBENCH_WIDTH ? Workbench : () => <App adapters={browserAdapters} />,
+);
