@@ -2,6 +2,7 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
+const importPlugin = expoConfig.find(({ plugins }) => plugins?.import).plugins.import;
 const testFiles = [
   '**/*.test.{ts,tsx}',
   '**/__tests__/**',
@@ -59,7 +60,17 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx,mts}'],
     extends: [typescriptEslint.configs.strict],
+    plugins: { import: importPlugin },
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          pathGroups: [{ pattern: '@headgate/**', group: 'external' }],
+        },
+      ],
       eqeqeq: 'error',
       'no-duplicate-imports': 'error',
       'max-lines': ['error', 300],

@@ -1,9 +1,11 @@
 import type { ServerContext } from '@headgate/server/context';
 import { districts, users } from '@headgate/server/db/schema/accounts';
 import { type DemoDistrict, loadDemoDistrict } from './demoDistrict';
+import { seedEvents } from './events';
 import { seedInventory } from './inventory';
 import { seedPlanHistory, topUpPlans } from './plans';
 import { seedReadings } from './readings';
+import { seedWorkOrders } from './workOrders';
 
 /** Seeds an empty database; in any other, only tops up the demo district's plans. */
 export async function prepareDemoData(context: ServerContext): Promise<DemoDistrict> {
@@ -14,6 +16,8 @@ export async function prepareDemoData(context: ServerContext): Promise<DemoDistr
     const newDistrict = await loadDemoDistrict(context);
     await seedReadings(newDistrict);
     await seedPlanHistory(newDistrict);
+    await seedEvents(newDistrict);
+    await seedWorkOrders(newDistrict);
   }
   const demo = await loadDemoDistrict(context);
   await topUpPlans(demo);

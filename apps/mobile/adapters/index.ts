@@ -1,4 +1,7 @@
 import type { ComponentType, Ref } from 'react';
+import type { InspectionAdapters } from './inspection';
+import type { PushAdapters } from './push';
+import type { VideoAdapters } from './video';
 
 export interface TokenStore {
   readToken: () => Promise<string | null>;
@@ -28,7 +31,7 @@ export interface DateTimePickerProps {
 }
 
 /** Everything that depends on the platform. An entry point passes an implementation to `App`. */
-export interface Adapters {
+export interface Adapters extends PushAdapters, InspectionAdapters, VideoAdapters {
   tokenStore: TokenStore;
   WebViewHost: ComponentType<WebViewHostProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -7,13 +7,13 @@ import {
 } from '@headgate/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createContext, type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
+import type { TokenStore } from '@/adapters';
 import { showToast } from '@/components/ui/Toast';
 import { fetchProfile, logIn, logOut } from '@/services/accountApi';
 import { setApiSession } from '@/services/apiClient';
 import { deleteStoredCache } from '@/services/queryCache';
-import { loadSession, saveSession, type Session } from '@/services/sessionStorage';
-import type { TokenStore } from '@/adapters';
 import { restoreServerClock } from '@/services/serverClock';
+import { loadSession, saveSession, type Session } from '@/services/sessionStorage';
 import { useAdapters } from './AdaptersContext';
 import { useRequiredContext } from './useRequiredContext';
 

@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { InspectionRuntime } from '@/components/inspection/InspectionRuntime';
 import { usePermission } from '@/contexts/SessionContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
@@ -8,13 +8,15 @@ import { ChangePasswordScreen } from '@/screens/account/ChangePasswordScreen';
 import { DispatchScreen } from '@/screens/dispatch/DispatchScreen';
 import { PlanDetailScreen } from '@/screens/dispatch/PlanDetailScreen';
 import { PlanFormScreen } from '@/screens/dispatch/PlanFormScreen';
+import { EventDetailScreen } from '@/screens/events/EventDetailScreen';
 import { GateDetailScreen } from '@/screens/monitoring/GateDetailScreen';
 import { StationDetailScreen } from '@/screens/monitoring/StationDetailScreen';
 import { StationFormScreen } from '@/screens/monitoring/StationFormScreen';
+import { WaterUseScreen } from '@/screens/statistics/WaterUseScreen';
+import { useInspectionRoutes } from './inspectionRoutes';
+import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
-import type { StackParams } from './types';
-
-const Stack = createNativeStackNavigator<StackParams>();
+import { useVideoRoutes } from './videoRoutes';
 
 export function DistrictNavigator(): ReactNode {
   const { scheme, colors } = useTheme();
@@ -35,9 +37,14 @@ export function DistrictNavigator(): ReactNode {
         <Stack.Screen name="Dispatch" component={DispatchScreen} />
         <Stack.Screen name="PlanDetail" component={PlanDetailScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+        <Stack.Screen name="WaterUse" component={WaterUseScreen} />
         {canAdminister && <Stack.Screen name="StationForm" component={StationFormScreen} />}
         {canManagePlans && <Stack.Screen name="PlanForm" component={PlanFormScreen} />}
+        {useInspectionRoutes()}
+        {useVideoRoutes()}
       </Stack.Navigator>
+      <InspectionRuntime />
     </NavigationContainer>
   );
 }

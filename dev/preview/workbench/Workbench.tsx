@@ -7,6 +7,8 @@ import { Text } from '@/components/ui/Text';
 import { fontAssets } from '@/constants/typography';
 import { createStyleHook, ThemeProvider } from '@/contexts/ThemeContext';
 import { AccountPanel } from './AccountPanel';
+import { LocationPanel } from './LocationPanel';
+import { PushPanel } from './PushPanel';
 import { ScenarioPanel } from './ScenarioPanel';
 
 function WorkbenchLayout(): ReactNode {
@@ -33,6 +35,8 @@ function WorkbenchLayout(): ReactNode {
           </Text>
           <AccountPanel onSignIn={restartPhone} />
           <ScenarioPanel />
+          <PushPanel />
+          <LocationPanel />
         </Column>
       </ScrollView>
     </Row>

@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Quantity } from '@/components/ui/Quantity';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { StationCameraButton } from '@/components/video/StationCameraButton';
 import { usePermission } from '@/contexts/SessionContext';
 import { usePendingCommandPolling } from '@/hooks/useGates';
 import { useNow } from '@/hooks/useNow';
@@ -35,6 +36,7 @@ export function GateCard({ gate }: { gate: Gate }): ReactNode {
         title={gate.name}
         subtitle={[station?.name, reportText].filter(Boolean).join(' · ')}
         badge={getGateBadge(gate)}
+        action={<StationCameraButton stationId={gate.stationId} />}
         onPress={() => navigation.navigate('StationDetail', { stationId: gate.stationId }, { pop: true })}
       />
       <Row gap={14}>

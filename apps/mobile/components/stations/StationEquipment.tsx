@@ -1,7 +1,9 @@
 import { compareByName, type Station } from '@headgate/domain';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
+import { GateScheduleLine } from '@/components/dispatch/GateSchedule';
 import { CommandHistory } from '@/components/gates/CommandHistory';
 import { GateNameSheet } from '@/components/gates/GateNameSheet';
 import { describeGatePosition, getGateBadge } from '@/components/gates/gateStatus';
@@ -9,7 +11,7 @@ import { GateIcon } from '@/components/ui/icons';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { GateScheduleLine } from '@/components/dispatch/GateSchedule';
+import { StationCameraRows } from '@/components/video/StationCameraRows';
 import { usePermission } from '@/contexts/SessionContext';
 import { useGates } from '@/hooks/useGates';
 import { useAppNavigation } from '@/navigation/types';
@@ -26,7 +28,7 @@ export function StationEquipment({ station }: { station: Station }): ReactNode {
 
   return (
     <>
-      <SectionTitle>On site</SectionTitle>
+      <SectionTitle>At this station</SectionTitle>
       <ListCard>
         {gates.map((gate) => (
           <ListRow
@@ -40,6 +42,7 @@ export function StationEquipment({ station }: { station: Station }): ReactNode {
             <GateScheduleLine gate={gate} />
           </ListRow>
         ))}
+        <StationCameraRows stationId={station.id} />
         {canAdminister && (
           <ListRow icon={Plus} tone="primary" title="Add gate" onPress={() => setIsAddingGate(true)} />
         )}
@@ -48,6 +51,13 @@ export function StationEquipment({ station }: { station: Station }): ReactNode {
           title="Show on the map"
           subtitle={`${station.lat.toFixed(5)}, ${station.lng.toFixed(5)}`}
           onPress={() => navigation.popTo('Tabs', { screen: 'Map', params: { selectedId: station.id } })}
+        />
+        <ListRow
+          icon={ChartLine}
+          title="Open in Statistics"
+          onPress={() =>
+            navigation.popTo('Tabs', { screen: 'Statistics', params: { stationId: station.id } })
+          }
         />
       </ListCard>
       {gates.map(

@@ -12,11 +12,12 @@ interface CardHeaderProps {
   title: string;
   subtitle: string;
   badge: BadgeProps;
+  action?: ReactNode;
   onPress: () => void;
 }
 
 /** A name that links to its detail screen, with a status badge. */
-export function CardHeader({ title, subtitle, badge, onPress }: CardHeaderProps): ReactNode {
+export function CardHeader({ title, subtitle, badge, action, onPress }: CardHeaderProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Row>
@@ -32,6 +33,7 @@ export function CardHeader({ title, subtitle, badge, onPress }: CardHeaderProps)
         <Text variant="caption">{subtitle}</Text>
       </Touchable>
       <Badge {...badge} />
+      {action}
     </Row>
   );
 }

@@ -6,6 +6,8 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { type ReactNode, useState } from 'react';
 import { DistrictSheet } from '@/components/account/DistrictSheet';
 import { ProfileCard } from '@/components/account/ProfileCard';
+import { NotificationSettings } from '@/components/events/NotificationSettings';
+import { UploadQueueStatus } from '@/components/inspection/UploadQueueStatus';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -32,6 +34,7 @@ export function MeScreen(): ReactNode {
     <TabScreen title="Me">
       <ScrollBody>
         <ProfileCard />
+        <UploadQueueStatus />
         <ListCard>
           <ListRow
             icon={Building}
@@ -51,6 +54,7 @@ export function MeScreen(): ReactNode {
             onPress={() => navigation.navigate('ChangePassword')}
           />
         </ListCard>
+        <NotificationSettings />
         <ConfirmButton
           label="Sign out"
           icon={LogOut}

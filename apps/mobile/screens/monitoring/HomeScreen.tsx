@@ -10,6 +10,7 @@ import { FlashList } from '@shopify/flash-list';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
+import Video from 'lucide-react-native/icons/video';
 import Waves from 'lucide-react-native/icons/waves';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -117,7 +118,10 @@ export function HomeScreen(): ReactNode {
       caption={formatLocalDate(toLocalDate(useNow(), district.timeZone), 'EEEE d MMMM')}
       onTitlePress={hasSeveralDistricts ? () => setIsSwitchingDistrict(true) : undefined}
       actions={
-        <IconButton icon={CalendarClock} label="Dispatch" onPress={() => navigation.navigate('Dispatch')} />
+        <>
+          <IconButton icon={Video} label="Video" onPress={() => navigation.navigate('Cameras')} />
+          <IconButton icon={CalendarClock} label="Dispatch" onPress={() => navigation.navigate('Dispatch')} />
+        </>
       }
     >
       <FlashList

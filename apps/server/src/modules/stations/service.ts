@@ -9,8 +9,10 @@ import type { ServerContext } from '../../context';
 import type { Transaction } from '../../db/client';
 import type { DistrictResourceKey } from '../../plugins/authorization';
 import { generateToken, hashToken } from '../auth/secrets';
+import { archiveStationCameras } from '../cameras/service';
 import { syncConditions } from '../events/conditions';
 import { archiveStationGates } from '../gates/service';
+import { assertNoOpenWorkOrder } from '../workOrders/service';
 import { monitorStation } from './monitoring';
 import * as repository from './repository';
 
@@ -78,7 +80,9 @@ export function archiveStation(
   return runTransaction(async (tx) => {
     const { id, districtId } = await repository.lockStation(tx, key);
     const nowMs = clock.now();
+    await assertNoOpenWorkOrder(tx, id);
     await archiveStationGates(tx, id, nowMs);
+    await archiveStationCameras(tx, id, nowMs);
     await syncConditions(tx, { districtId, stationId: id }, [], nowMs);
     await repository.deleteDeviceKey(tx, id);
     await repository.updateStationRow(tx, id, { archivedAt: toIsoString(nowMs), nextEvaluationAt: null });

@@ -1,0 +1,3 @@
+import type { InspectionAdapters } from '@/adapters/inspection';
+
+export const inspectionAdapters: InspectionAdapters = {};

@@ -1,0 +1,3 @@
+import type { VideoAdapters } from '@/adapters/video';
+
+export const videoAdapters: VideoAdapters = {};

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function StationCameraRows(_props: { stationId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useEventsTabBadge(): string | undefined {
+  return undefined;
+}

@@ -1,0 +1,3 @@
+export function useInspectionTabBadge(): string | undefined {
+  return undefined;
+}

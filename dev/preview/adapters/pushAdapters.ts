@@ -1,0 +1,3 @@
+import type { PushAdapters } from '@/adapters/push';
+
+export const pushAdapters: PushAdapters = {};
