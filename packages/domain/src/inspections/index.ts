@@ -1,1 +1,3 @@
-export {};
+export * from './media';
+export * from './orders';
+export * from './schemas';
