@@ -1,3 +1,4 @@
 import type { InspectionAdapters } from '@/adapters/inspection';
+import { browserFileStore } from './browserFileStore';
 
-export const inspectionAdapters: InspectionAdapters = {};
+export const inspectionAdapters: InspectionAdapters = { fileStore: browserFileStore };

@@ -1,3 +1,4 @@
 import type { InspectionAdapters } from '@/adapters/inspection';
+import { nativeFileStore } from './nativeFileStore';
 
-export const inspectionAdapters: InspectionAdapters = {};
+export const inspectionAdapters: InspectionAdapters = { fileStore: nativeFileStore };
