@@ -109,3 +109,29 @@ export function parseReadingBatch(
     rejectedReadings,
   };
 }
+
+/**
+ * Returns what `samples` add to `storedSamples`, whose values are never overwritten. `additions` is `newSamples`
+ * and `fills` together, in the order of `samples`; a fill holds only the values that its stored reading lacks.
+ */
+export function findAdditions(
+  samples: readonly Sample[],
+  storedSamples: readonly Sample[],
+): Record<'additions' | 'newSamples' | 'fills', Sample[]> {
+  const storedByTime = new Map(storedSamples.map((sample) => [sample.atMs, sample]));
+  const result: ReturnType<typeof findAdditions> = { additions: [], newSamples: [], fills: [] };
+  for (const sample of samples) {
+    const stored = storedByTime.get(sample.atMs);
+    const addition = stored
+      ? {
+          atMs: sample.atMs,
+          flowM3s: stored.flowM3s === null ? sample.flowM3s : null,
+          levelM: stored.levelM === null ? sample.levelM : null,
+        }
+      : sample;
+    if (addition.flowM3s === null && addition.levelM === null) continue;
+    result.additions.push(addition);
+    (stored ? result.fills : result.newSamples).push(addition);
+  }
+  return result;
+}

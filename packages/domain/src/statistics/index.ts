@@ -1,1 +1,6 @@
-export {};
+export * from './periods';
+export * from './rollups';
+export * from './schemas';
+export * from './series';
+export * from './usage';
+export * from './volume';
