@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema, localDateSchema, MINUTE_MS, pageQuerySchema } from '../common';
+import { idSchema, localDateSchema, MAX_PAGE_SIZE, MINUTE_MS, pageQuerySchema } from '../common';
 
 /** Minimum interval between two condition events of one type at one station. */
 export const EVENT_SUPPRESSION_MS = 10 * MINUTE_MS;
@@ -37,5 +37,25 @@ export const eventQuerySchema = pageQuerySchema.extend({
   to: localDateSchema.optional(),
   type: z.enum(eventTypes).optional(),
   stationId: idSchema.optional(),
+  /** See `isEventOutstanding`. */
+  onlyOutstanding: z.stringbool().optional(),
 });
 export type EventQuery = z.infer<typeof eventQuerySchema>;
+
+export const eventIdsSchema = z.object({ eventIds: z.array(idSchema).min(1).max(MAX_PAGE_SIZE) });
+
+/** `outstandingCount` stops at this value, so that its cost does not grow with the backlog. */
+export const MAX_OUTSTANDING_COUNT = 100;
+
+export const eventSummarySchema = z.object({ outstandingCount: z.number() });
+export type EventSummary = z.infer<typeof eventSummarySchema>;
+
+/** A gate operation records routine work; every other type reports a problem. */
+export function isAlarmType(type: EventType): boolean {
+  return type !== 'gateOperated';
+}
+
+/** An outstanding event reports a problem that nobody has acknowledged. */
+export function isEventOutstanding({ type, acknowledgedAt }: DistrictEvent): boolean {
+  return isAlarmType(type) && acknowledgedAt === null;
+}

@@ -1,8 +1,12 @@
 import type { EventType } from '@headgate/domain';
+import { sql } from 'drizzle-orm';
 import { bigint, boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 import { districts, users } from './accounts';
 import { stations } from './stations';
+
+/** SQL form of `isEventOutstanding`, and the predicate of `events_outstanding_index`. */
+export const outstandingEventCondition = sql`acknowledged_at IS NULL AND type <> 'gateOperated'`;
 
 export const events = pgTable(
   'events',
@@ -32,6 +36,9 @@ export const events = pgTable(
     index('events_district_type_index').on(table.districtId, table.type, table.at, table.sequence),
     index('events_station_index').on(table.stationId, table.at, table.sequence),
     index('events_station_type_index').on(table.stationId, table.type, table.at, table.sequence),
+    index('events_outstanding_index')
+      .on(table.districtId, table.at, table.sequence)
+      .where(outstandingEventCondition),
   ],
 );
 
