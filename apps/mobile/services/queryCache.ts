@@ -4,11 +4,14 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import manifest from '@/package.json';
+import { getApiHeaders } from './apiClient';
 
 const CACHE_KEY = 'headgate.cache';
 const CACHE_LIFETIME_MS = 14 * DAY_MS;
 /** Android's AsyncStorage cannot read a value above 2 MB and holds 6 MB in all; the upload queue needs the rest. */
 const MAX_CACHE_BYTES = 1_500_000;
+/** Upper estimate for a query's key and state. */
+const QUERY_METADATA_BYTES = 1000;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -21,9 +24,17 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+const byteCountsByData = new WeakMap<object, number>();
+
+/** Live updates trigger a save every few seconds, so unchanged data is not measured again. */
+function measureBytes(data: object): number {
+  const byteCount = byteCountsByData.get(data) ?? new TextEncoder().encode(JSON.stringify(data)).length;
+  byteCountsByData.set(data, byteCount);
+  return byteCount;
+}
+
 /** Keeps the queries that fit `MAX_CACHE_BYTES`: short keys, which are the main lists, then the most recent. */
 export function serializeCache(client: PersistedClient): string {
-  const encoder = new TextEncoder();
   let remainingBytes = MAX_CACHE_BYTES;
   const queries = client.clientState.queries
     .map((query) => ({
@@ -42,7 +53,7 @@ export function serializeCache(client: PersistedClient): string {
         second.state.dataUpdatedAt - first.state.dataUpdatedAt,
     )
     .filter((query) => {
-      const byteCount = encoder.encode(JSON.stringify(query)).length;
+      const byteCount = QUERY_METADATA_BYTES + measureBytes(new Object(query.state.data));
       if (byteCount > remainingBytes) return false;
       remainingBytes -= byteCount;
       return true;
@@ -51,7 +62,11 @@ export function serializeCache(client: PersistedClient): string {
 }
 
 const persister = createAsyncStoragePersister({
-  storage: AsyncStorage,
+  storage: {
+    ...AsyncStorage,
+    // A throttled save can run after sign-out has deleted the cache.
+    setItem: (key, json) => getApiHeaders().Authorization && AsyncStorage.setItem(key, json),
+  },
   key: CACHE_KEY,
   throttleTime: 3 * SECOND_MS,
   serialize: serializeCache,

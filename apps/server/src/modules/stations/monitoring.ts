@@ -91,6 +91,8 @@ export async function monitorStation(
     ).map((condition) =>
       condition.type === 'offline' ? { ...condition, notBeforeMs: silenceNotBeforeMs } : condition,
     );
+    // Unlike a new value, a new status must reach other instances even if this one stops after the commit.
+    tx.publishChange({ topic: 'station', districtId: station.districtId, ids: [station.id] });
     await syncConditions(
       tx,
       { districtId: station.districtId, stationId: station.id },
