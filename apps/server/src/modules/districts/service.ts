@@ -13,6 +13,8 @@ import type { ServerContext } from '../../context';
 import type { Database } from '../../db/client';
 import { mapPage } from '../../db/pagination';
 import { createFieldError } from '../../errors';
+import { runQueuedRebuilds } from '../statistics/rebuild';
+import { enqueueRebuilds } from '../statistics/rollupRepository';
 import * as repository from './repository';
 
 function getCurrentMonth(nowMs: number, timeZone: string): string {
@@ -61,19 +63,23 @@ export async function createDistrict(
   return toDistrict(row, clock.now());
 }
 
-export function updateDistrict(
-  { runTransaction, clock }: ServerContext,
+/** After a time zone change, resolves when the district's rollups and usage have been rebuilt. */
+export async function updateDistrict(
+  context: ServerContext,
   id: string,
   { feeRatePerM3, feeRateEffectiveMonth, ...values }: DistrictUpdate,
 ): Promise<District> {
-  return runTransaction(async (tx) => {
+  const district = await context.runTransaction(async (tx) => {
     if (feeRateEffectiveMonth && !feeRatePerM3) throw createFieldError('feeRatePerM3', 'Enter the new rate');
     const previous = await repository.lockDistrict(tx, id);
-    const nowMs = clock.now();
+    const nowMs = context.clock.now();
     const timeZone = values.timeZone ? await resolveTimeZone(tx, values.timeZone) : previous.timeZone;
     const feeRates = feeRatePerM3
       ? addFeeRate(previous.feeRates, feeRateEffectiveMonth ?? getCurrentMonth(nowMs, timeZone), feeRatePerM3)
       : previous.feeRates;
+    if (timeZone !== previous.timeZone) await enqueueRebuilds(tx, id);
     return toDistrict(await repository.updateDistrictRow(tx, id, { ...values, timeZone, feeRates }), nowMs);
   });
+  await runQueuedRebuilds(context, id);
+  return district;
 }

@@ -1,6 +1,9 @@
 import {
   DAY_MS,
+  findAdditions,
+  getRollupIncrements,
   type IngestResult,
+  listNeighborIntervals,
   type Metric,
   metricDefinitions,
   metrics,
@@ -13,10 +16,13 @@ import {
   toIsoString,
 } from '@headgate/domain';
 import type { ServerContext } from '../../context';
+import type { Transaction } from '../../db/client';
 import type { DistrictResourceKey } from '../../plugins/authorization';
 import { type MonitoredStation, monitorStation } from '../stations/monitoring';
 import { getStationView } from '../stations/repository';
-import * as repository from './repository';
+import { rebuildStationRollups } from '../statistics/rebuild';
+import { listBucketPeaks } from './repository';
+import * as repository from './sampleRepository';
 
 /** Equals the longest interval that is not a gap, so that a regular logger leaves no bucket empty. */
 const SPARKLINE_BUCKET_MS = 30 * MINUTE_MS;
@@ -35,6 +41,20 @@ function applyLatestValues(station: MonitoredStation, samples: readonly Sample[]
   return updated;
 }
 
+/** Returns the stored readings that `samples` repeat or adjoin. */
+async function loadNeighbors(
+  tx: Transaction,
+  station: MonitoredStation,
+  samples: readonly Sample[],
+): Promise<Sample[]> {
+  const { id, flowAt, levelAt, flowM3s } = station;
+  const lastReadingMs = Math.max(toEpochMs(flowAt ?? -Infinity), toEpochMs(levelAt ?? -Infinity));
+  if (samples.some(({ atMs }) => atMs <= lastReadingMs))
+    return repository.listSamples(tx, id, listNeighborIntervals(samples));
+  // The usual batch follows everything stored, and so adjoins only the latest flow.
+  return flowAt === null ? [] : [{ atMs: toEpochMs(flowAt), flowM3s, levelM: null }];
+}
+
 export async function ingestReadings(
   { runTransaction, clock, changeBus }: ServerContext,
   stationId: string,
@@ -44,13 +64,23 @@ export async function ingestReadings(
   if (samples.length === 0) return { acceptedCount: 0, duplicateCount: 0, rejectedReadings };
 
   const { districtId, acceptedCount } = await runTransaction(async (tx) => {
-    const station = applyLatestValues(await repository.lockIngestStation(tx, stationId), samples);
+    const lockedStation = await repository.lockIngestStation(tx, stationId);
+    const neighbors = await loadNeighbors(tx, lockedStation, samples);
+    const { additions, newSamples, fills } = findAdditions(samples, neighbors);
+    if (fills.length > 0) await repository.fillSamples(tx, stationId, fills);
+
+    const station = applyLatestValues(lockedStation, samples);
     const nowMs = clock.now();
-    const monitoringState = await monitorStation(tx, station, nowMs);
-    return {
-      districtId: station.districtId,
-      acceptedCount: await repository.storeSamples(tx, { ...station, ...monitoringState }, samples, nowMs),
-    };
+    const timeZone = await repository.storeSamples(
+      tx,
+      { ...station, ...(await monitorStation(tx, station, nowMs)) },
+      newSamples,
+      getRollupIncrements(neighbors, additions, lockedStation.timeZone),
+      nowMs,
+    );
+    // The zone was read before the wait for the station's lock, during which a change may have been rebuilt.
+    if (timeZone !== lockedStation.timeZone) await rebuildStationRollups(tx, stationId, timeZone);
+    return { districtId: station.districtId, acceptedCount: newSamples.length };
   });
   changeBus.publishStationChange(districtId, stationId);
   return {
@@ -69,7 +99,7 @@ export async function getSparkline(
   // The last bucket ends just after now, and so includes a reading taken at this instant.
   const startAt = toIsoString(clock.now() + 1 - DAY_MS);
   const bucketSeconds = SPARKLINE_BUCKET_MS / SECOND_MS;
-  const rows = await repository.listBucketPeaks(db, id, startAt, bucketSeconds);
+  const rows = await listBucketPeaks(db, id, startAt, bucketSeconds);
   const rowsByIndex = new Map(rows.map((row) => [row.bucketIndex, row]));
   const listPeaks = (metric: Metric): (number | null)[] =>
     Array.from(
