@@ -8,6 +8,7 @@ import type {
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Clock } from './adapters/clock';
+import type { PushSender } from './adapters/pushSender';
 import type { TileSource } from './adapters/tileSource';
 import type { ServerConfig } from './config';
 import type { ChangeBus } from './db/changeBus';
@@ -19,6 +20,8 @@ export interface ServerDependencies {
   config: ServerConfig;
   clock: Clock;
   tileSource: TileSource;
+  /** Without it, phones are notified only through the event stream and their own requests. */
+  pushSender?: PushSender | undefined;
 }
 
 export interface ServerContext extends ServerDependencies {

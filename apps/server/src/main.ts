@@ -1,5 +1,6 @@
 import closeWithGrace from 'close-with-grace';
 import { systemClock } from './adapters/clock';
+import { createRelayPushSender } from './adapters/pushSender';
 import { createDirectoryTileSource } from './adapters/tileSource';
 import { createServer } from './app';
 import { loadConfig } from './config';
@@ -15,6 +16,7 @@ try {
     config,
     clock: systemClock,
     tileSource: await createDirectoryTileSource(config.tileDirectory),
+    pushSender: config.pushRelayUrl ? createRelayPushSender(config.pushRelayUrl) : undefined,
   });
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err, signal }) => {
     if (err) app.log.error({ err }, 'shutting down after an uncaught error');

@@ -3,16 +3,19 @@ import {
   type EventQuery,
   instantSchema,
   type Interval,
+  MAX_OUTSTANDING_COUNT,
   type Page,
+  type PageQuery,
   toIsoString,
 } from '@headgate/domain';
-import { and, eq, getTableColumns, gte, inArray, lt, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, inArray, isNull, lt, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { type Database, getSingleRow, type Transaction } from '../../db/client';
 import { createKeyset } from '../../db/pagination';
 import { users } from '../../db/schema/accounts';
-import { events } from '../../db/schema/events';
+import { events, outstandingEventCondition } from '../../db/schema/events';
 import { stations } from '../../db/schema/stations';
+import { buildFanOutClauses } from '../notifications/repository';
 
 export type EventValues = typeof events.$inferInsert;
 type EventRow = DistrictEvent & typeof events.$inferSelect;
@@ -35,19 +38,77 @@ function selectEvents(db: Database, condition: SQL | undefined, limit: number): 
     .limit(limit);
 }
 
-export async function insertEvent(tx: Transaction, values: EventValues): Promise<string> {
-  return getSingleRow(await tx.insert(events).values(values).returning({ id: events.id })).id;
+/**
+ * Inserts the event, its recipients and its push outbox rows in one round trip.
+ * `streamDistrictIds` are the districts in which a recipient may have an event stream open.
+ */
+export async function insertEvent(
+  tx: Transaction,
+  values: EventValues,
+): Promise<{ id: string; streamDistrictIds: string[] }> {
+  const { rows } = await tx.execute<{ id: string; streamDistrictIds: string[] }>(sql`
+    WITH new_event AS ${tx.insert(events).values(values).returning()}, ${buildFanOutClauses(sql`new_event`)}
+    SELECT id, ARRAY(
+      SELECT district_id FROM recipients JOIN memberships USING (user_id)
+      UNION SELECT districts.id FROM districts
+      WHERE EXISTS (SELECT FROM recipients JOIN users ON users.id = user_id WHERE role = 'admin')
+    ) AS "streamDistrictIds" FROM new_event`);
+  return getSingleRow(rows);
 }
 
 /** Returns the events oldest first. */
-export async function listEventsByIds(db: Database, ids: string[]): Promise<EventRow[]> {
-  return (await selectEvents(db, inArray(events.id, ids), ids.length)).reverse();
+export async function listEventsByIds(db: Database, ids: string[], districtId?: string): Promise<EventRow[]> {
+  const condition = and(inArray(events.id, ids), districtId ? eq(events.districtId, districtId) : undefined);
+  return (await selectEvents(db, condition, ids.length)).reverse();
 }
 
-export async function listEventPage(
+/** Returns the ids of the events that had no acknowledgement; the others keep theirs. */
+export async function recordAcknowledgements(
+  tx: Transaction,
+  districtId: string,
+  ids: string[],
+  acknowledgement: Pick<EventValues, 'acknowledgedBy' | 'acknowledgedAt'>,
+): Promise<string[]> {
+  // Locking in id order prevents a deadlock between overlapping requests.
+  const unacknowledgedIds = tx
+    .select({ id: events.id })
+    .from(events)
+    .where(and(eq(events.districtId, districtId), inArray(events.id, ids), isNull(events.acknowledgedAt)))
+    .orderBy(events.id)
+    .for('no key update');
+  const rows = await tx
+    .update(events)
+    .set(acknowledgement)
+    .where(inArray(events.id, unacknowledgedIds))
+    .returning({ id: events.id });
+  return rows.map(({ id }) => id);
+}
+
+export function countOutstandingEvents(db: Database, districtId: string): Promise<number> {
+  return db.$count(
+    db
+      .select({ at: events.at })
+      .from(events)
+      .where(and(eq(events.districtId, districtId), outstandingEventCondition))
+      .orderBy(...eventKeyset.orderBy)
+      .limit(MAX_OUTSTANDING_COUNT)
+      .as('outstanding_events'),
+  );
+}
+
+export async function selectEventPage(
+  db: Database,
+  condition: SQL | undefined,
+  { limit, cursor }: PageQuery,
+): Promise<Page<EventRow>> {
+  const rows = await selectEvents(db, and(condition, eventKeyset.getCursorCondition(cursor)), limit + 1);
+  return eventKeyset.toPage(rows, limit);
+}
+
+export function listEventPage(
   db: Database,
   districtId: string,
-  { type, stationId, limit, cursor }: EventQuery,
+  { type, stationId, onlyOutstanding, ...pageQuery }: EventQuery,
   { startMs, endMs }: Partial<Interval>,
 ): Promise<Page<EventRow>> {
   const condition = and(
@@ -56,7 +117,7 @@ export async function listEventPage(
     stationId ? eq(events.stationId, stationId) : undefined,
     startMs === undefined ? undefined : gte(events.at, toIsoString(startMs)),
     endMs === undefined ? undefined : lt(events.at, toIsoString(endMs)),
-    eventKeyset.getCursorCondition(cursor),
+    onlyOutstanding ? outstandingEventCondition : undefined,
   );
-  return eventKeyset.toPage(await selectEvents(db, condition, limit + 1), limit);
+  return selectEventPage(db, condition, pageQuery);
 }
