@@ -1,1 +1,2 @@
+export * from './ptz';
 export * from './schemas';

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { createTextSchema, idSchema, nameSchema } from '../common';
+import { createTextSchema, idSchema, instantSchema, nameSchema } from '../common';
 
 const MAX_URL_LENGTH = 2000;
 const MAX_CREDENTIAL_LENGTH = 200;
@@ -29,10 +29,29 @@ export const onvifSettingsSchema = z.object({
     'Enter the ONVIF address, such as http://192.0.2.10/onvif/device_service',
     'Enter the user name and password in their own fields',
   ),
-  username: createTextSchema(MAX_CREDENTIAL_LENGTH),
+  // The ONVIF client writes the name unescaped into XML and into a quoted header value.
+  username: createTextSchema(MAX_CREDENTIAL_LENGTH).regex(
+    /^[^<>&"\\\r\n]*$/,
+    'Use a user name without < > & " or \\',
+  ),
   password: z.string().max(MAX_CREDENTIAL_LENGTH, `Use at most ${MAX_CREDENTIAL_LENGTH} characters`),
 });
 export type OnvifSettings = z.infer<typeof onvifSettingsSchema>;
+
+export const snapshotSchema = z.object({
+  id: z.string(),
+  cameraId: z.string(),
+  takenAt: z.string(),
+  /** Media id. */
+  imageRef: z.string(),
+  takenBy: z.string(),
+  takenByName: z.string(),
+});
+export type Snapshot = z.infer<typeof snapshotSchema>;
+
+/** The text fields of a snapshot upload. */
+export const snapshotCreateSchema = z.object({ id: idSchema.optional(), takenAt: instantSchema });
+export type SnapshotCreate = z.infer<typeof snapshotCreateSchema>;
 
 export const cameraSchema = z.object({
   id: z.string(),
@@ -44,6 +63,8 @@ export const cameraSchema = z.object({
   online: z.boolean(),
   /** The ONVIF settings themselves are write-only. */
   hasOnvif: z.boolean(),
+  snapshotCount: z.number(),
+  latestSnapshot: snapshotSchema.pick({ takenAt: true, imageRef: true }).nullable(),
 });
 export type Camera = z.infer<typeof cameraSchema>;
 

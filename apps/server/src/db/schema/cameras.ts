@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
-import { districts } from './accounts';
+import { districts, users } from './accounts';
+import { media } from './media';
 import { stations } from './stations';
 
 export const cameras = pgTable(
@@ -23,7 +24,7 @@ export const cameras = pgTable(
     probedAt: instant(),
     /** Consecutive failed probes. */
     probeFailureCount: integer().notNull().default(0),
-    /** Counts PTZ requests, so that a finished Stop clears only the deadline that it was sent for. */
+    /** Increases around each move, so that a confirmed Stop cancels only the deadline that it was sent for. */
     ptzSequence: integer().notNull().default(0),
     /** Time of the last PTZ request; null once the camera has confirmed a Stop after it. */
     ptzRequestedAt: instant(),
@@ -38,4 +39,22 @@ export const cameras = pgTable(
       .on(table.ptzStopAt)
       .where(sql`ptz_stop_at IS NOT NULL`),
   ],
+);
+
+export const snapshots = pgTable(
+  'snapshots',
+  {
+    id: uuid().primaryKey(),
+    cameraId: uuid()
+      .notNull()
+      .references(() => cameras.id),
+    takenAt: instant().notNull(),
+    imageRef: uuid()
+      .notNull()
+      .references(() => media.id),
+    takenBy: uuid()
+      .notNull()
+      .references(() => users.id),
+  },
+  (table) => [index('snapshots_camera_index').on(table.cameraId, table.takenAt, table.id)],
 );
