@@ -30,6 +30,12 @@ export const scenarioDefinitions = {
     effect: 'fault',
     isDefault: false,
   },
+  weirCameraOffline: {
+    label: 'Cottonwood Weir camera offline',
+    stationName: 'Cottonwood Weir',
+    effect: 'videoOffline',
+    isDefault: true,
+  },
   phoneOffline: {
     label: 'Phone has no connection',
     stationName: null,

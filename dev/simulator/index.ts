@@ -2,6 +2,7 @@ import { MAX_READINGS_PER_REQUEST, MINUTE_MS, SECOND_MS, toEpochMs } from '@head
 import { type DemoStation, demoStations, getDemoDeviceKey, nominalOpenings } from '../demo/district';
 import { scenarioDefinitions, type ScenarioEffect, type ScenarioName } from '../scenarios';
 import type { DemoDistrict } from '../seed/demoDistrict';
+import { startDemoCameras } from './camera/demoCameras';
 import { createDeviceRequest, runDeviceLoop } from './deviceClient';
 import { runGateController } from './gateController';
 import { listSampleTimes, simulateReading } from './hydraulics';
@@ -11,7 +12,7 @@ const FLOOD_RISE_MS = 600 * MINUTE_MS;
 const BACKFILL_STEP_MS = 15 * MINUTE_MS;
 
 /**
- * Plays the demo district's loggers and gate controllers over the device API until the server shuts down.
+ * Plays the demo district's loggers, gate controllers and cameras over their protocols until the server shuts down.
  * Resolves when the loggers have backfilled the time since their last reading.
  */
 export async function startSimulator(
@@ -22,16 +23,18 @@ export async function startSimulator(
   const signal = demo.context.shutdownSignal;
   const openings = { ...nominalOpenings };
 
+  function hasStationEffect(stationName: string, effect: ScenarioEffect): boolean {
+    return [...activeScenarios].some(
+      (name) =>
+        scenarioDefinitions[name].stationName === stationName && scenarioDefinitions[name].effect === effect,
+    );
+  }
+
   async function startStation(station: DemoStation): Promise<void> {
     const row = demo.stations.get(station.name);
     if (!row) return;
     const request = createDeviceRequest(serverUrl, getDemoDeviceKey(station), signal);
-    const hasEffect = (effect: ScenarioEffect): boolean =>
-      [...activeScenarios].some(
-        (name) =>
-          scenarioDefinitions[name].stationName === station.name &&
-          scenarioDefinitions[name].effect === effect,
-      );
+    const hasEffect = (effect: ScenarioEffect): boolean => hasStationEffect(station.name, effect);
     let lastReadingMs = toEpochMs(row.flowAt ?? row.levelAt ?? Date.now());
 
     /** Like a real logger, first sends what it recorded while it could not reach the server. */
@@ -80,4 +83,7 @@ export async function startSimulator(
   }
 
   await Promise.all(demoStations.map(startStation));
+  await startDemoCameras(demo, new URL(serverUrl).hostname, (stationName) =>
+    hasStationEffect(stationName, 'videoOffline'),
+  );
 }

@@ -1,7 +1,7 @@
 import { type Camera, type CameraCreate, type CameraUpdate, toIsoString } from '@headgate/domain';
-import type { ServerContext } from '../../context';
+import type { Actor, ServerContext } from '../../context';
 import type { Database, Transaction } from '../../db/client';
-import type { DistrictResourceKey } from '../../plugins/authorization';
+import { assertDistrictAccess, type DistrictResourceKey } from '../../plugins/authorization';
 import { type Condition, syncConditions } from '../events/conditions';
 import { lockStation } from '../stations/repository';
 import { encryptOnvifSettings } from './credentials';
@@ -15,7 +15,7 @@ function isOnline({ probeFailureCount }: repository.CameraRow): boolean {
 
 /** Lists the fields one by one: the event stream has no response schema that would drop the others. */
 export function toCamera(view: repository.CameraView): Camera {
-  const { id, districtId, stationId, name, streamUrl, ptz } = view;
+  const { id, districtId, stationId, name, streamUrl, ptz, snapshotCount, latestSnapshot } = view;
   return {
     id,
     districtId,
@@ -25,11 +25,24 @@ export function toCamera(view: repository.CameraView): Camera {
     ptz,
     online: isOnline(view),
     hasOnvif: view.encryptedOnvif !== null,
+    snapshotCount,
+    latestSnapshot,
   };
 }
 
 export async function getCamera(db: Database, key: DistrictResourceKey): Promise<Camera> {
   return toCamera(await repository.getCameraView(db, key));
+}
+
+/** Loads the camera of a route outside `/districts/:districtId`. */
+export async function getAccessibleCamera(
+  db: Database,
+  actor: Actor,
+  id: string,
+): Promise<repository.CameraRow> {
+  const camera = await repository.getCameraRow(db, id);
+  assertDistrictAccess(actor, camera.districtId);
+  return camera;
 }
 
 /** Stores `values` in the locked camera, and begins or ends its offline condition. */
@@ -41,6 +54,7 @@ export async function updateLockedCamera(
 ): Promise<void> {
   const camera = await repository.updateCameraRow(tx, lockedCamera, values);
   const { districtId, stationId, id: cameraId, name, archivedAt } = camera;
+  // The key has the station's id, so that the condition follows a camera that is moved.
   const conditions: Condition[] =
     isOnline(camera) || archivedAt
       ? []
