@@ -9,6 +9,14 @@ const nextStatuses: Record<OrderStatus, readonly OrderStatus[]> = {
   cancelled: [],
 };
 
+/** The status to which each action moves an order, and the permission that it needs. */
+export const orderActions = {
+  accept: { status: 'accepted', permission: 'workOrder:perform' },
+  submit: { status: 'submitted', permission: 'workOrder:perform' },
+  cancel: { status: 'cancelled', permission: 'workOrder:manage' },
+} as const;
+export type OrderAction = keyof typeof orderActions;
+
 export function isOrderTransitionAllowed(fromStatus: OrderStatus, toStatus: OrderStatus): boolean {
   return nextStatuses[fromStatus].includes(toStatus);
 }

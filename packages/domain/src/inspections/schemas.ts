@@ -112,7 +112,12 @@ export const trackBatchSchema = z.object({
 });
 export type TrackBatch = z.infer<typeof trackBatchSchema>;
 
-export const trackBatchResultSchema = z.object({ acceptedCount: z.number(), duplicateCount: z.number() });
+export const trackBatchResultSchema = z.object({
+  acceptedCount: z.number(),
+  duplicateCount: z.number(),
+  /** Points recorded after the order was submitted, which are not stored. */
+  ignoredCount: z.number(),
+});
 export type TrackBatchResult = z.infer<typeof trackBatchResultSchema>;
 
 export const checkInCreateSchema = trackPointCreateSchema.extend({
