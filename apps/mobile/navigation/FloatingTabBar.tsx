@@ -67,15 +67,13 @@ const useStyles = createStyleHook((colors) => ({
     boxShadow: '0 12px 30px rgba(0,0,0,0.22)',
   },
   tab: {
-    flexGrow: 1,
-    minWidth: 46,
-    paddingHorizontal: 3,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
   },
   highlight: { position: 'absolute', inset: 0, borderRadius: radii.panel },
-  label: { fontSize: 10.5, lineHeight: 13 },
+  label: { fontSize: 10, lineHeight: 13, letterSpacing: -0.1 },
   badge: {
     position: 'absolute',
     top: -3,

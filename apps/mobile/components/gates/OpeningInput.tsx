@@ -12,6 +12,8 @@ import { Text } from '@/components/ui/Text';
 import { textVariants } from '@/constants/typography';
 import { createStyleHook, useTheme } from '@/contexts/ThemeContext';
 
+const DIGIT_WIDTH = 30;
+
 const openingTextSchema = decimalTextSchema.pipe(targetPctSchema);
 
 /** Returns undefined for text that is not a whole number from 0 to 100; it is never rounded or clamped. */
@@ -39,7 +41,7 @@ export function OpeningInput({ label, text, onChange }: OpeningInputProps): Reac
           disabled={openingPct <= 0}
           onPress={() => setOpening(openingPct - 1)}
         />
-        <Row gap={2} align="baseline">
+        <Row gap={2} align="baseline" justify="center" style={styles.value}>
           <TextInput
             aria-label={label}
             inputMode="numeric"
@@ -48,7 +50,7 @@ export function OpeningInput({ label, text, onChange }: OpeningInputProps): Reac
             maxFontSizeMultiplier={1}
             value={text}
             onChangeText={onChange}
-            style={styles.input}
+            style={[styles.input, { width: Math.min(3, Math.max(2, text.length)) * DIGIT_WIDTH }]}
           />
           <Text color="textMuted">%</Text>
         </Row>
@@ -87,13 +89,12 @@ const useStyles = createStyleHook((colors) => ({
   input: {
     ...textVariants.hero,
     lineHeight: undefined,
-    width: 92,
-    marginLeft: 12,
     padding: 0,
     textAlign: 'center',
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  value: { minWidth: 4 * DIGIT_WIDTH },
   slider: { height: heights.touchTarget, marginVertical: -6 },
 }));

@@ -40,6 +40,7 @@ export function MapScreen({ route, navigation: { setParams } }: TabScreenProps<'
   const mapRef = useRef<MapViewHandle>(null);
   const [filter, setFilter] = useState<MarkerFilter>('All');
   const [cardHeight, setCardHeight] = useState(0);
+  const [offlineBarHeight, setOfflineBarHeight] = useState(0);
   const selectedId = route.params?.selectedId;
 
   const sites = useMemo(() => buildMapSites(stations ?? [], gates ?? []), [stations, gates]);
@@ -102,7 +103,7 @@ export function MapScreen({ route, navigation: { setParams } }: TabScreenProps<'
         ref={mapRef}
         sites={visibleSites}
         selectedId={selectedId}
-        topInset={margins.top + heights.touchTarget}
+        topInset={margins.top + heights.touchTarget + offlineBarHeight}
         bottomInset={margins.bottom + (card && selectedId ? cardHeight : 0)}
         onMessage={handleMapMessage}
       />
@@ -118,7 +119,10 @@ export function MapScreen({ route, navigation: { setParams } }: TabScreenProps<'
             onPress={() => navigation.navigate('Dispatch')}
           />
         </Row>
-        <View style={styles.offlineBar}>
+        <View
+          style={styles.offlineBar}
+          onLayout={({ nativeEvent }) => setOfflineBarHeight(nativeEvent.layout.height)}
+        >
           <OfflineBar query={stationsQuery} />
         </View>
         <View style={styles.spacer}>

@@ -6,7 +6,10 @@ import { requireFound } from '../../errors';
 import type { DistrictResourceKey } from '../../plugins/authorization';
 
 export type StationRow = typeof stations.$inferSelect;
-export type StationView = StationRow & { hasDeviceKey: boolean };
+export type StationView = Pick<StationRow, keyof typeof viewColumns> & { hasDeviceKey: boolean };
+
+const { lastContactAt, nextEvaluationAt, conditionKeys, archivedAt, ...viewColumns } =
+  getTableColumns(stations);
 
 function matchStation({ districtId, id }: DistrictResourceKey): SQL | undefined {
   return and(eq(stations.id, id), eq(stations.districtId, districtId), isNull(stations.archivedAt));
@@ -14,7 +17,7 @@ function matchStation({ districtId, id }: DistrictResourceKey): SQL | undefined 
 
 function selectStations(db: Database, condition: SQL | undefined): Promise<StationView[]> {
   return db
-    .select({ ...getTableColumns(stations), hasDeviceKey: sql<boolean>`${deviceKeys.stationId} IS NOT NULL` })
+    .select({ ...viewColumns, hasDeviceKey: sql<boolean>`${deviceKeys.stationId} IS NOT NULL` })
     .from(stations)
     .leftJoin(deviceKeys, eq(deviceKeys.stationId, stations.id))
     .where(and(condition, isNull(stations.archivedAt)))
