@@ -19,6 +19,7 @@ export interface FakePushRelay {
   /** The value for `PUSH_RELAY_URL`. */
   url: string;
   requestCount: number;
+  lastAuthorization?: string | undefined;
   deliveredNotifications: z.infer<typeof notificationSchema>[];
   unregisteredTokens: Set<string>;
   setMode: (mode: RelayMode) => void;
@@ -33,6 +34,7 @@ export async function startFakePushRelay(): Promise<FakePushRelay> {
 
   app.post('/api/push', async (request, reply) => {
     relay.requestCount++;
+    relay.lastAuthorization = request.headers.authorization;
     if (mode === 'slow') await once(modeEmitter, 'change');
     if (mode === 'down' || request.socket.destroyed) return reply.hijack().raw.destroy();
     if (mode === 'error') return reply.code(500).send();

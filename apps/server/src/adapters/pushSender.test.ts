@@ -17,8 +17,11 @@ let relay;
 beforeEach(async () => void (relay = await startFakePushRelay()));
 afterEach(() => relay.close());
 
-function sendMessages(platforms, { timeoutMs = undefined, content = buildNotificationContent(event) } = {}) {
-  return createRelayPushSender(relay.url, timeoutMs).sendMessages(
+function sendMessages(
+  platforms,
+  { url = relay.url, timeoutMs = undefined, content = buildNotificationContent(event) } = {},
+) {
+  return createRelayPushSender(url, timeoutMs).sendMessages(
     platforms.map((platform, index) => ({ id: `id${index}`, token: `token${index}`, platform, content })),
     new AbortController().signal,
   );
@@ -59,6 +62,11 @@ test('a platform that the relay drops without a log entry is a failure', async (
   expect(await sendMessages(['android', 'ios'])).toMatchObject([
     { messageId: 'id1', reason: 'platform ios is not enabled on the relay' },
   ]);
+});
+
+test('credentials in the URL are sent as basic authentication', async () => {
+  expect(await sendMessages(['ios'], { url: relay.url.replace('//', '//headgate:p%40ss@') })).toEqual([]);
+  expect(relay.lastAuthorization).toBe(`Basic ${btoa('headgate:p@ss')}`);
 });
 
 test('a relay that never responds is a failure after the timeout', async () => {

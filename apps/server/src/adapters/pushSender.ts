@@ -1,4 +1,5 @@
 import { addAbortListener } from 'node:events';
+import { unescape } from 'node:querystring';
 import { type NotificationContent, pushPlatforms, type PushToken, SECOND_MS } from '@headgate/domain';
 import * as z from 'zod';
 import { describeError } from '../errors';
@@ -61,10 +62,32 @@ function toRelayNotification({ id, token, platform, content }: PushMessage): obj
   };
 }
 
-async function postBatch(url: string, batch: PushMessage[], signal: AbortSignal): Promise<PushFailure[]> {
+interface RelayEndpoint {
+  url: string;
+  headers: Record<string, string>;
+}
+
+/** `fetch` rejects a URL with credentials, and quotes them in its error, so they move to a header. */
+function parseEndpoint(url: string): RelayEndpoint {
+  const { origin, pathname, search, username, password } = new URL(url);
+  const credentials = Buffer.from(unescape(`${username}:${password}`)).toString('base64');
+  return {
+    url: origin + pathname + search,
+    headers: {
+      'content-type': 'application/json',
+      ...(username && { authorization: `Basic ${credentials}` }),
+    },
+  };
+}
+
+async function postBatch(
+  { url, headers }: RelayEndpoint,
+  batch: PushMessage[],
+  signal: AbortSignal,
+): Promise<PushFailure[]> {
   const response = await fetch(url, {
     method: 'POST',
-    headers: { 'content-type': 'application/json' },
+    headers,
     body: JSON.stringify({ notifications: batch.map(toRelayNotification) }),
     redirect: 'error',
     signal,
@@ -95,6 +118,7 @@ function splitIntoBatches(messages: readonly PushMessage[]): PushMessage[][] {
 
 /** Posts to a relay that implements gorush's `POST /api/push`; `url` is that endpoint. */
 export function createRelayPushSender(url: string, timeoutMs = PUSH_SEND_TIMEOUT_MS): PushSender {
+  const endpoint = parseEndpoint(url);
   return {
     async sendMessages(messages, signal) {
       const controller = new AbortController();
@@ -105,7 +129,7 @@ export function createRelayPushSender(url: string, timeoutMs = PUSH_SEND_TIMEOUT
       const abortListener = addAbortListener(signal, () => controller.abort());
       const failures = await Promise.all(
         splitIntoBatches(messages).map((batch) =>
-          postBatch(url, batch, controller.signal).catch((error: unknown) => {
+          postBatch(endpoint, batch, controller.signal).catch((error: unknown) => {
             // `fetch` wraps the socket's error.
             const reason = describeError((error instanceof Error && error.cause) || error);
             return batch.map(({ id }) => ({ messageId: id, reason, isTokenUnregistered: false }));
