@@ -4,14 +4,17 @@ import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { nativeAdapters } from './adapters/native';
+import { registerNotificationTask } from './adapters/native/notificationTask';
 import { App } from './App';
 import { setApiUrl } from './services/apiClient';
+import { deliverInBackground } from './services/notificationDelivery';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
 setApiUrl(apiUrl);
 
 void preventAutoHideAsync();
+void registerNotificationTask(() => deliverInBackground(nativeAdapters));
 // Only full-screen video rotates.
 void lockAsync(OrientationLock.PORTRAIT_UP);
 

@@ -3,6 +3,7 @@ import { enableScreens } from 'react-native-screens';
 import { App } from '@/App';
 import { setApiUrl } from '@/services/apiClient';
 import { browserAdapters } from './adapters';
+import { startNotificationBanners } from './adapters/notificationBanner';
 import { Workbench } from './workbench/Workbench';
 
 const MIN_WORKBENCH_WIDTH = 900;
@@ -14,6 +15,9 @@ setApiUrl(
 // Hides inactive tabs, as on a phone.
 enableScreens();
 
-registerRootComponent(
-  window.innerWidth >= MIN_WORKBENCH_WIDTH ? Workbench : () => <App adapters={browserAdapters} />,
-);
+if (window.innerWidth >= MIN_WORKBENCH_WIDTH) {
+  registerRootComponent(Workbench);
+} else {
+  startNotificationBanners();
+  registerRootComponent(() => <App adapters={browserAdapters} />);
+}

@@ -1,3 +1,7 @@
+import { formatOutstandingCount } from '@/components/events/eventStatus';
+import { useOutstandingCount } from './useEvents';
+
 export function useEventsTabBadge(): string | undefined {
-  return undefined;
+  const count = useOutstandingCount();
+  return count > 0 ? `${formatOutstandingCount(count)} new` : undefined;
 }

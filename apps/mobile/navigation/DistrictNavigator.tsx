@@ -1,9 +1,16 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { PermissionPrompt } from '@/components/events/PermissionPrompt';
 import { InspectionRuntime } from '@/components/inspection/InspectionRuntime';
 import { usePermission } from '@/contexts/SessionContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { useNotificationNavigation } from '@/hooks/useNotificationNavigation';
 import { ChangePasswordScreen } from '@/screens/account/ChangePasswordScreen';
 import { DispatchScreen } from '@/screens/dispatch/DispatchScreen';
 import { PlanDetailScreen } from '@/screens/dispatch/PlanDetailScreen';
@@ -16,19 +23,25 @@ import { WaterUseScreen } from '@/screens/statistics/WaterUseScreen';
 import { useInspectionRoutes } from './inspectionRoutes';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
+import type { StackParams } from './types';
 import { useVideoRoutes } from './videoRoutes';
 
 export function DistrictNavigator(): ReactNode {
   const { scheme, colors } = useTheme();
   const canAdminister = usePermission('system:administer');
   const canManagePlans = usePermission('plan:manage');
+  const navigationRef = useNavigationContainerRef<StackParams>();
+  const [isNavigationReady, setIsNavigationReady] = useState(false);
   useLiveUpdates();
+  useNotificationNavigation(isNavigationReady ? navigationRef : null);
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
   return (
     <NavigationContainer
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
       documentTitle={{ enabled: false }}
+      ref={navigationRef}
+      onReady={() => setIsNavigationReady(true)}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -45,6 +58,7 @@ export function DistrictNavigator(): ReactNode {
         {useVideoRoutes()}
       </Stack.Navigator>
       <InspectionRuntime />
+      <PermissionPrompt />
     </NavigationContainer>
   );
 }

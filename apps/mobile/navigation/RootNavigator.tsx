@@ -2,6 +2,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useSession } from '@/contexts/SessionContext';
+import { useNotifications } from '@/hooks/useNotifications';
 import { DistrictPickerScreen } from '@/screens/account/DistrictPickerScreen';
 import { SignInScreen } from '@/screens/account/SignInScreen';
 import { createQueryClient, getPersistOptions } from '@/services/queryCache';
@@ -21,6 +22,7 @@ function SignedInApp({ session: { profile, districtId } }: { session: Session })
 
 export function RootNavigator(): ReactNode {
   const { session } = useSession();
+  useNotifications();
   useEffect(() => hideSplashScreen(), []);
   return session ? <SignedInApp key={session.profile.id} session={session} /> : <SignInScreen />;
 }

@@ -1,5 +1,4 @@
-import { type EventType, formatDayTime } from '@headgate/domain';
-import type { Tone } from '@headgate/theme';
+import { formatDayTime } from '@headgate/domain';
 import type { ReactNode } from 'react';
 import { ActivityList } from '@/components/ui/ActivityList';
 import { Card } from '@/components/ui/Card';
@@ -9,16 +8,11 @@ import { Text } from '@/components/ui/Text';
 import { useDistrict } from '@/contexts/SessionContext';
 import { useRecentEvents } from '@/hooks/useEvents';
 import { useNow } from '@/hooks/useNow';
-
-const eventTones: Record<EventType, Tone> = {
-  threshold: 'danger',
-  offline: 'neutral',
-  gateFault: 'danger',
-  gateOperated: 'primary',
-  videoOffline: 'warning',
-};
+import { useAppNavigation } from '@/navigation/types';
+import { eventTypeStyles } from './eventStatus';
 
 export function RecentEvents({ stationId }: { stationId: string }): ReactNode {
+  const navigation = useAppNavigation();
   const { timeZone } = useDistrict();
   const nowMs = useNow();
   return (
@@ -31,11 +25,12 @@ export function RecentEvents({ stationId }: { stationId: string }): ReactNode {
               <Text color="textMuted">Alarms and gate operations at this station will appear here.</Text>
             ) : (
               <ActivityList
-                items={events.map(({ id, type, message, at }) => ({
+                items={events.map(({ id, type, message, at, acknowledgedAt }) => ({
                   key: id,
                   title: message,
-                  caption: formatDayTime(at, nowMs, timeZone),
-                  tone: eventTones[type],
+                  caption: `${formatDayTime(at, nowMs, timeZone)} · ${acknowledgedAt ? 'acknowledged' : 'not acknowledged'}`,
+                  tone: eventTypeStyles[type].tone,
+                  onPress: () => navigation.navigate('EventDetail', { eventId: id }),
                 }))}
               />
             )}

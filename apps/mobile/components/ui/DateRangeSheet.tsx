@@ -17,6 +17,8 @@ interface DateRangeSheetProps {
   initialRange: DateRange;
   /** Returns the user-facing reason for refusing `range`, or null. It is called only with `from <= to`. */
   validateRange?: (range: DateRange) => string | null;
+  /** Shown above the date fields. */
+  shortcut?: ReactNode;
   onSelect: (range: DateRange) => void;
   onClose: () => void;
 }
@@ -31,6 +33,7 @@ export function DateRangeSheet({
   title,
   initialRange,
   validateRange,
+  shortcut,
   onSelect,
   onClose,
 }: DateRangeSheetProps): ReactNode {
@@ -52,6 +55,7 @@ export function DateRangeSheet({
         onClose();
       }}
     >
+      {shortcut}
       <Field error={error} hint={formatCount(getDayDifference(from, to) + 1, 'day')}>
         <Row align="flex-start">
           <Field label="Start date" fill>
