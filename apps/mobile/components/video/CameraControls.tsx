@@ -1,0 +1,91 @@
+import type { Camera } from '@headgate/domain';
+import { radii, spacing } from '@headgate/theme';
+import CameraIcon from 'lucide-react-native/icons/camera';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Column, Row } from '@/components/ui/Stack';
+import { createStyleHook } from '@/contexts/ThemeContext';
+import { usePtz } from '@/hooks/usePtz';
+import { useBottomMargin } from '@/hooks/useScrollProps';
+import type { VideoPlayer } from '@/hooks/useVideoPlayer';
+import { Joystick } from './Joystick';
+import { ZoomButtons } from './ZoomButtons';
+
+interface CameraControlsProps {
+  camera: Camera;
+  player: VideoPlayer;
+  snapshotNotice: ReactNode;
+  isLandscape: boolean;
+}
+
+/** The full-screen controls: below the video in portrait, and under each thumb on top of it in landscape. */
+export function CameraControls({
+  camera: { id, ptz },
+  player,
+  snapshotNotice,
+  isLandscape,
+}: CameraControlsProps): ReactNode {
+  const styles = useStyles();
+  const paddingBottom = useBottomMargin() + (isLandscape ? 0 : spacing.gap);
+  const { setVelocity, isDisabled, errorMessage } = usePtz(id);
+  // A frozen frame would be stored with a time at which the scene no longer looked like that.
+  const canCapture = player.status === 'live' || player.status === 'recording';
+
+  const joystick = ptz && <Joystick isDisabled={isDisabled} onChange={setVelocity} />;
+  const zoomButtons = ptz && <ZoomButtons isDisabled={isDisabled} onChange={setVelocity} />;
+  const snapshotButton = (
+    <Button
+      label={canCapture ? 'Snapshot' : 'Snapshot needs video'}
+      icon={CameraIcon}
+      disabled={!canCapture}
+      onPress={player.captureFrame}
+    />
+  );
+  const notices = (
+    <Column gap={4} style={isLandscape ? styles.landscapeNotices : styles.portraitNotices}>
+      <View style={styles.noticeBackground}>
+        {ptz && errorMessage !== undefined && <Notice tone="warning" message={errorMessage} />}
+      </View>
+      <View style={styles.noticeBackground}>{snapshotNotice}</View>
+    </Column>
+  );
+
+  return isLandscape ? (
+    <Row
+      fill
+      align="flex-end"
+      justify="space-between"
+      gap={spacing.gutter}
+      style={[styles.landscape, { paddingBottom }]}
+    >
+      {joystick}
+      {notices}
+      <Column gap={14} align="flex-end">
+        {zoomButtons}
+        {snapshotButton}
+      </Column>
+    </Row>
+  ) : (
+    <Column gap={24} style={[styles.portrait, { paddingBottom }]}>
+      {notices}
+      {ptz && (
+        <Row justify="space-between">
+          {joystick}
+          {zoomButtons}
+        </Row>
+      )}
+      {snapshotButton}
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  portrait: { paddingTop: 12, paddingHorizontal: 28 },
+  landscape: { paddingHorizontal: spacing.gutter, pointerEvents: 'box-none' },
+  // Out of the flow, so that neither the video nor a held control moves when a notice appears.
+  portraitNotices: { position: 'absolute', bottom: '100%', left: spacing.gutter, right: spacing.gutter },
+  landscapeNotices: { flex: 1, maxWidth: 380 },
+  noticeBackground: { borderRadius: radii.notice, backgroundColor: colors.background },
+}));

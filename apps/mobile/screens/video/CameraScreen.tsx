@@ -1,0 +1,31 @@
+import VideoOff from 'lucide-react-native/icons/video-off';
+import type { ReactNode } from 'react';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryView } from '@/components/ui/QueryView';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { CameraView } from '@/components/video/CameraView';
+import { useCameras } from '@/hooks/useCameras';
+import type { StackScreenProps } from '@/navigation/types';
+
+export function CameraScreen({ route }: StackScreenProps<'Camera'>): ReactNode {
+  const query = useCameras();
+  const camera = query.data?.find(({ id }) => id === route.params.cameraId);
+  if (camera) return <CameraView key={camera.id} camera={camera} />;
+  return (
+    <StackScreen title="Camera">
+      <ScrollBody>
+        <QueryView query={query} skeletonHeights={[200, 116, 116]}>
+          {() => (
+            <EmptyState
+              icon={VideoOff}
+              tone="neutral"
+              title="Camera not found"
+              message="An administrator has deleted it."
+            />
+          )}
+        </QueryView>
+      </ScrollBody>
+    </StackScreen>
+  );
+}

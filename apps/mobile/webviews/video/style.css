@@ -1,0 +1,11 @@
+html,
+body,
+#root,
+video {
+  display: block;
+  width: 100%;
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  background: black;
+}
