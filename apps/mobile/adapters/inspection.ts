@@ -1,3 +1,5 @@
+import type { LocationFix } from '@headgate/domain';
+
 /** Files are addressed by name, because the app's directory moves when iOS updates the app. */
 export interface FileStore {
   /** Copies `sourceUri` to storage that the system does not purge. */
@@ -10,6 +12,30 @@ export interface FileStore {
   createImagePart: (uri: string) => Promise<Blob>;
 }
 
+/** `approximate` is a permission without precise location; `disabled` is the system-wide switch. */
+export type LocationAccess = 'granted' | 'undetermined' | 'denied' | 'approximate' | 'disabled';
+
+export interface LocationProvider {
+  getAccess: () => Promise<LocationAccess>;
+  requestPermission: () => Promise<unknown>;
+  /** Opens the system settings in which the user can change `access`. */
+  openSettings: (access: LocationAccess) => Promise<void>;
+  /** Reports about one fix per second, timed by the phone's clock. After `onError`, no more fixes arrive. */
+  watchPosition: (onFix: (fix: LocationFix) => void, onError: () => void) => Promise<{ remove: () => void }>;
+}
+
+export type PhotoSource = 'camera' | 'library';
+
+/** Its methods return the URI of a temporary JPEG of upload size, and reject with a user-facing message. */
+export interface PhotoPicker {
+  /** Returns null if the user cancels. */
+  pickPhoto: (source: PhotoSource) => Promise<string | null>;
+  /** Returns the photo that was being picked when Android killed the app, or null. */
+  recoverPhoto: () => Promise<string | null>;
+}
+
 export interface InspectionAdapters {
   fileStore: FileStore;
+  locationProvider: LocationProvider;
+  photoPicker: PhotoPicker;
 }

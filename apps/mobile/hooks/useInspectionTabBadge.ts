@@ -1,3 +1,12 @@
+import { formatCount } from '@headgate/domain';
+import { usePermission } from '@/contexts/SessionContext';
+import { useIsUploadRefused } from './useFieldWork';
+import { useOpenOrders } from './useOrders';
+
+/** Marks the tab while the inspector has an order to accept or a refused upload to decide on. */
 export function useInspectionTabBadge(): string | undefined {
-  return undefined;
+  const canPerform = usePermission('workOrder:perform');
+  const newOrderCount = useOpenOrders().data?.filter(({ status }) => status === 'assigned').length;
+  if (useIsUploadRefused()) return 'upload refused';
+  return canPerform && newOrderCount ? formatCount(newOrderCount, 'new order') : undefined;
 }

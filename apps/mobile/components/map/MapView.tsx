@@ -1,4 +1,4 @@
-import type { Coordinates } from '@headgate/domain';
+import type { Coordinates, Position, Track } from '@headgate/domain';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, type Ref, useEffect, useImperativeHandle } from 'react';
 import { useAdapters } from '@/contexts/AdaptersContext';
@@ -7,10 +7,11 @@ import { useWebViewChannel } from '@/hooks/useWebViewChannel';
 import { getApiUrl } from '@/services/apiClient';
 import { fetchTileMetadata } from '@/services/stationApi';
 import { mapPageHtml } from '@/webviews/generated/map';
-import type { MapHostMessage, MapPageMessage, MapSite } from '@/webviews/map/protocol';
+import type { MapHostMessage, MapOrderPoint, MapPageMessage, MapSite } from '@/webviews/map/protocol';
 
 export interface MapViewHandle {
   fitContent: () => void;
+  showOwnPosition: () => void;
 }
 
 interface MapViewProps {
@@ -19,10 +20,14 @@ interface MapViewProps {
   sites?: MapSite[];
   selectedId?: string | null;
   pin?: Coordinates | null;
+  /** Must be memoized. */
+  orderPoints?: MapOrderPoint[];
+  trackSegments?: Track['segments'];
+  ownPosition?: Position | null;
   /** Heights that other controls cover; the map keeps its content and the selection clear of them. */
   topInset?: number;
   bottomInset?: number;
-  onMessage: (message: MapPageMessage) => void;
+  onMessage?: (message: MapPageMessage) => void;
 }
 
 /** The Leaflet page. It fills its parent. */
@@ -31,13 +36,18 @@ export function MapView({
   sites,
   selectedId = null,
   pin = null,
+  orderPoints,
+  trackSegments,
+  ownPosition = null,
   topInset = 0,
   bottomInset = 0,
   onMessage,
 }: MapViewProps): ReactNode {
   const { WebViewHost } = useAdapters();
   const { scheme } = useTheme();
-  const { hostProps, postToPage } = useWebViewChannel<MapHostMessage, MapPageMessage>(onMessage);
+  const { hostProps, postToPage } = useWebViewChannel<MapHostMessage, MapPageMessage>((message) =>
+    onMessage?.(message),
+  );
   const metadata = useQuery({ queryKey: ['tileMetadata'], queryFn: fetchTileMetadata }).data;
 
   useEffect(
@@ -46,12 +56,29 @@ export function MapView({
   );
   useEffect(() => postToPage({ type: 'setPin', pin }), [postToPage, pin]);
   useEffect(() => sites && postToPage({ type: 'setSites', sites }), [postToPage, sites]);
+  // Before the points, so that the first fit includes the track.
+  useEffect(
+    () => trackSegments && postToPage({ type: 'setTrack', segments: trackSegments }),
+    [postToPage, trackSegments],
+  );
+  useEffect(
+    () => orderPoints && postToPage({ type: 'setOrderPoints', points: orderPoints }),
+    [postToPage, orderPoints],
+  );
+  useEffect(() => postToPage({ type: 'setOwnPosition', position: ownPosition }), [postToPage, ownPosition]);
   // Last, so that tiles are first requested for the fitted view.
   useEffect(
     () => postToPage({ type: 'setBasemap', scheme, tileUrl: getApiUrl('/tiles/{z}/{x}/{y}.png'), metadata }),
     [postToPage, scheme, metadata],
   );
-  useImperativeHandle(ref, () => ({ fitContent: () => postToPage({ type: 'fitContent' }) }), [postToPage]);
+  useImperativeHandle(
+    ref,
+    () => ({
+      fitContent: () => postToPage({ type: 'fitContent' }),
+      showOwnPosition: () => postToPage({ type: 'showOwnPosition' }),
+    }),
+    [postToPage],
+  );
 
   return <WebViewHost {...hostProps} html={mapPageHtml} label="Map" />;
 }

@@ -1,8 +1,18 @@
 import { GATE_ICON_PATHS } from '@headgate/theme';
-import { createElement as createSvgElement, type IconNode, TriangleAlert, Waves, WifiOff } from 'lucide';
+import {
+  Check,
+  createElement as createSvgElement,
+  type IconNode,
+  TriangleAlert,
+  Waves,
+  WifiOff,
+} from 'lucide';
 import type { MapMarker } from './protocol';
 
-const iconNodes: Record<MapMarker['icon'], IconNode> = {
+type IconName = MapMarker['icon'] | 'check';
+
+const iconNodes: Record<IconName, IconNode> = {
+  check: Check,
   waves: Waves,
   alert: TriangleAlert,
   offline: WifiOff,
@@ -23,7 +33,7 @@ export function createButton(className: string, onPress: () => void): HTMLElemen
   return button;
 }
 
-export function createIcon(name: MapMarker['icon']): SVGElement {
+export function createIcon(name: IconName): SVGElement {
   return createSvgElement(iconNodes[name], {
     width: 15,
     height: 15,

@@ -1,8 +1,9 @@
 import type { Coordinates } from '@headgate/domain';
-import { DARK_TILE_FILTER, getCssVariables } from '@headgate/theme';
+import { chartSeriesColors, DARK_TILE_FILTER, getCssVariables } from '@headgate/theme';
 import * as L from 'leaflet';
 import { connectToHost } from '../bridge';
 import { createElement } from './dom';
+import { OrderLayer } from './orderLayer';
 import type { MapHostMessage, MapInsets, MapPageMessage } from './protocol';
 import { MAX_ZOOM, SiteLayer } from './siteLayer';
 
@@ -10,6 +11,10 @@ const MAX_FIT_ZOOM = 15;
 /** Extent of a site's label around its position; each further marker adds `MARKER_HEIGHT_PX` below. */
 const labelMargins = { left: 28, top: 40, right: 104, bottom: 24 };
 const MARKER_HEIGHT_PX = 40;
+/** Shows a check-in circle at about a third of a phone's width. */
+const ORDER_DETAIL_ZOOM = 16;
+/** Keeps an order's points clear of the host's badge at the top and its buttons on the right. */
+const orderPadding: L.FitBoundsOptions = { paddingTopLeft: [56, 48], paddingBottomRight: [72, 28] };
 
 const isAnimated = !matchMedia('(prefers-reduced-motion: reduce)').matches;
 const map = L.map('root', {
@@ -32,6 +37,7 @@ const pinMarker = L.marker([0, 0], {
 });
 const postToHost = connectToHost<MapHostMessage, MapPageMessage>(handleMessage);
 const siteLayer = new SiteLayer(map, postToHost);
+const orderLayer = new OrderLayer(map);
 
 let tileLayer: L.TileLayer | undefined;
 let insets: MapInsets = { top: 0, bottom: 0 };
@@ -51,8 +57,15 @@ function getPadding(markerCount: number): L.FitBoundsOptions {
 
 function fitContent(): void {
   const positions = pin ? [pin] : siteLayer.sites;
-  if (positions.length === 0 || map.getSize().y === 0) return;
-  map.fitBounds(L.latLngBounds(positions), { ...getPadding(1), maxZoom: MAX_FIT_ZOOM });
+  const orderBounds = orderLayer.getBounds();
+  if ((positions.length === 0 && !orderBounds) || map.getSize().y === 0) return;
+  if (orderBounds) {
+    // Whole zoom levels could leave half of the order's small map unused.
+    map.options.zoomSnap = 0.25;
+    map.fitBounds(orderBounds, { ...orderPadding, maxZoom: ORDER_DETAIL_ZOOM, animate: false });
+  } else {
+    map.fitBounds(L.latLngBounds(positions), { ...getPadding(1), maxZoom: MAX_FIT_ZOOM });
+  }
   hasFittedContent = true;
 }
 
@@ -62,6 +75,7 @@ function handleMessage(message: MapHostMessage): void {
       const { scheme, tileUrl, metadata } = message;
       const variables = {
         ...getCssVariables(scheme),
+        '--track': chartSeriesColors[scheme][2],
         '--tileFilter': scheme === 'dark' ? DARK_TILE_FILTER : 'none',
       };
       for (const [name, value] of Object.entries(variables))
@@ -88,6 +102,19 @@ function handleMessage(message: MapHostMessage): void {
       if (pin) pinMarker.setLatLng(pin).addTo(map);
       else pinMarker.remove();
       if (pin && !map.getBounds().contains(pin)) map.panTo(pin, { animate: false });
+      break;
+    case 'setOrderPoints':
+      orderLayer.setPoints(message.points);
+      break;
+    case 'setTrack':
+      orderLayer.setTrack(message.segments);
+      break;
+    case 'setOwnPosition':
+      orderLayer.setOwnPosition(message.position);
+      break;
+    case 'showOwnPosition':
+      if (orderLayer.ownPosition)
+        map.setView(orderLayer.ownPosition, ORDER_DETAIL_ZOOM, { animate: isAnimated });
       break;
     case 'fitContent':
       fitContent();

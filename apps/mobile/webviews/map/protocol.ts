@@ -1,4 +1,4 @@
-import type { Coordinates, TileMetadata } from '@headgate/domain';
+import type { Coordinates, Position, TileMetadata, Track } from '@headgate/domain';
 import type { ColorScheme, Tone } from '@headgate/theme';
 
 export interface MapMarker {
@@ -18,6 +18,15 @@ export interface MapSite extends Coordinates {
   markers: MapMarker[];
 }
 
+/** A point of a work order; its number is its position in the list. */
+export interface MapOrderPoint extends Coordinates {
+  name: string;
+  isNameVisible: boolean;
+  isDone: boolean;
+  /** Radius of the check-in circle; null draws none. */
+  radiusM: number | null;
+}
+
 /** Heights that the host covers with its own controls. */
 export interface MapInsets {
   top: number;
@@ -29,6 +38,10 @@ export type MapHostMessage =
   | { type: 'setSites'; sites: MapSite[] }
   | { type: 'setViewport'; insets: MapInsets; selectedId: string | null }
   | { type: 'setPin'; pin: Coordinates | null }
+  | { type: 'setOrderPoints'; points: MapOrderPoint[] }
+  | { type: 'setTrack'; segments: Track['segments'] }
+  | { type: 'setOwnPosition'; position: Position | null }
+  | { type: 'showOwnPosition' }
   | { type: 'fitContent' };
 
 export type MapPageMessage =

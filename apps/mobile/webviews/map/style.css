@@ -1,4 +1,5 @@
 @import 'leaflet/dist/leaflet.css';
+@import './orderLayer.css';
 
 @font-face {
   font-family: Geist;
