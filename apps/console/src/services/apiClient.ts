@@ -1,0 +1,47 @@
+import {
+  describeErrorBody,
+  type ErrorBody,
+  errorBodySchema,
+  SECOND_MS,
+  SERVER_TIME_HEADER,
+} from '@headgate/domain';
+import axios from 'axios';
+import { clearSession, getToken } from './session';
+
+let clockOffsetMs = 0;
+
+/** The console's only HTTP client. The `message` of its errors is user-facing text. */
+export const api = axios.create({ timeout: 15 * SECOND_MS });
+
+/** Converts a time of the browser's clock, which may be wrong, to the server's. */
+export function getServerTimeMs(browserTimeMs = Date.now()): number {
+  return browserTimeMs + clockOffsetMs;
+}
+
+/** Returns undefined unless the API itself responded; a proxy's error page has no such body. */
+export function getErrorBody(error: unknown): ErrorBody | undefined {
+  return axios.isAxiosError(error) ? errorBodySchema.safeParse(error.response?.data).data : undefined;
+}
+
+api.interceptors.request.use((config) => {
+  const token = getToken();
+  if (token) config.headers.setAuthorization(`Bearer ${token}`);
+  return config;
+});
+
+api.interceptors.response.use(
+  (response) => {
+    const serverTimeMs = Number(response.headers[SERVER_TIME_HEADER]);
+    if (serverTimeMs) clockOffsetMs = serverTimeMs - Date.now();
+    return response;
+  },
+  (error: unknown) => {
+    if (!axios.isAxiosError(error)) throw error;
+    const hasCurrentToken = error.config?.headers.Authorization === `Bearer ${getToken()}`;
+    if (error.status === 401 && hasCurrentToken) clearSession();
+    error.message = error.response
+      ? describeErrorBody(getErrorBody(error) ?? { code: 'SERVICE_UNAVAILABLE', message: error.message })
+      : 'The server cannot be reached. Check your connection and try again.';
+    throw error;
+  },
+);

@@ -1,0 +1,79 @@
+import {
+  type Camera,
+  type CameraUpdate,
+  type District,
+  type DistrictUpdate,
+  type Gate,
+  type GateUpdate,
+  MAX_PAGE_SIZE,
+  MINUTE_MS,
+  type Page,
+  type Station,
+  type StationUpdate,
+  type TileMetadata,
+  type User,
+  type UserUpdate,
+} from '@headgate/domain';
+import { api } from './apiClient';
+
+interface ResourceApi<Resource, Input> {
+  listAll: () => Promise<Resource[]>;
+  update: (id: string, input: Input) => Promise<Resource>;
+  /** With `original`, sends only the changed fields, so that a concurrent edit of the others is kept. */
+  save: (input: Input, original?: Resource) => Promise<Resource>;
+  remove: (id: string) => Promise<unknown>;
+}
+
+function createResourceApi<Resource extends { id: string }, Input extends object>(
+  path: string,
+  updateTimeoutMs?: number,
+): ResourceApi<Resource, Input> {
+  async function listFromCursor(cursor?: string): Promise<Resource[]> {
+    const { data } = await api.get<Page<Resource>>(path, { params: { limit: MAX_PAGE_SIZE, cursor } });
+    return data.nextCursor ? data.items.concat(await listFromCursor(data.nextCursor)) : data.items;
+  }
+
+  async function updateFields(id: string, fields: object): Promise<Resource> {
+    return (await api.patch<Resource>(`${path}/${id}`, fields, { timeout: updateTimeoutMs })).data;
+  }
+
+  return {
+    listAll: () => listFromCursor(),
+    update: updateFields,
+    async save(input, original) {
+      if (!original) return (await api.post<Resource>(path, input)).data;
+      const changedEntries = Object.entries(input).filter(
+        ([name, value]) => JSON.stringify(value) !== JSON.stringify(original[name as keyof Resource]),
+      );
+      return changedEntries.length > 0
+        ? updateFields(original.id, Object.fromEntries(changedEntries))
+        : original;
+    },
+    remove: (id) => api.delete(`${path}/${id}`),
+  };
+}
+
+/** A time zone change responds only after the district's history has been recalculated. */
+export const districtApi = createResourceApi<District, DistrictUpdate>('/districts', 10 * MINUTE_MS);
+export const userApi = createResourceApi<User, UserUpdate>('/users');
+
+export function getStationApi(districtId: string): ResourceApi<Station, StationUpdate> {
+  return createResourceApi(`/districts/${districtId}/stations`);
+}
+
+export function getGateApi(districtId: string): ResourceApi<Gate, GateUpdate> {
+  return createResourceApi(`/districts/${districtId}/gates`);
+}
+
+export function getCameraApi(districtId: string): ResourceApi<Camera, CameraUpdate> {
+  return createResourceApi(`/districts/${districtId}/cameras`);
+}
+
+export async function issueDeviceKey({ districtId, id }: Station): Promise<string> {
+  return (await api.post<{ deviceKey: string }>(`/districts/${districtId}/stations/${id}/device-key`)).data
+    .deviceKey;
+}
+
+export async function fetchTileMetadata(): Promise<TileMetadata> {
+  return (await api.get<TileMetadata>('/tiles/metadata')).data;
+}
