@@ -2,6 +2,7 @@ import { migrateDatabase } from '@headgate/server/db/migrate';
 import { describeError } from '@headgate/server/errors';
 import closeWithGrace from 'close-with-grace';
 import { DEMO_PASSWORD, demoAccounts } from './accounts';
+import { startConsole } from './console';
 import { startControlServer } from './controlServer';
 import { ensureDatabase } from './database';
 import { startPhoneLink } from './fakes/phoneLink';
@@ -48,9 +49,11 @@ async function startDevelopment(isPhoneMode: boolean): Promise<void> {
   bundler.once('exit', () => shutdown.close());
 
   await waitForBundler(bundlerPort);
+  const consoleUrl = await startConsole(serverUrl);
   console.log(`
 Headgate is running. Ctrl-C stops it.
   ${isPhoneMode ? `Metro    http://${publicHost}` : 'App      http://localhost'}:${bundlerPort}
+  Console  ${consoleUrl} (as ${demoAccounts.admin.email})
   API      ${serverUrl}
   Sign in  ${demoAccounts.lead.email} / ${DEMO_PASSWORD} (other roles: dev/README.md)
 `);
