@@ -6,6 +6,8 @@ export const MAX_READINGS_PER_REQUEST = 5000;
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 /** The one logger code for "no value" that lies inside a plausible range. */
 const MISSING_VALUE_CODE = -999;
+/** The pattern of `instantSchema`, which is several times faster to test than the schema is to run. */
+const INSTANT_PATTERN = z.regexes.datetime({ offset: true });
 
 export const readingSchema = z.object({
   id: z.string(),
@@ -77,11 +79,10 @@ function parseMetricValue(input: unknown, metric: Metric): number | null | undef
 function parseReading(input: unknown, nowMs: number): Sample | RejectedReading['code'] {
   if (typeof input !== 'object' || input === null) return 'INVALID_READING';
   const fields: { at?: unknown; flowM3s?: unknown; levelM?: unknown } = input;
-  const at = instantSchema.safeParse(fields.at).data;
+  const atMs = typeof fields.at === 'string' && INSTANT_PATTERN.test(fields.at) ? Date.parse(fields.at) : NaN;
   const flowM3s = parseMetricValue(fields.flowM3s, 'flow');
   const levelM = parseMetricValue(fields.levelM, 'level');
-  if (at === undefined || flowM3s === undefined || levelM === undefined) return 'INVALID_READING';
-  const atMs = Date.parse(at);
+  if (!(atMs >= 0) || flowM3s === undefined || levelM === undefined) return 'INVALID_READING';
   if (atMs > nowMs + MAX_CLOCK_SKEW_MS) return 'FUTURE_TIMESTAMP';
   return flowM3s === null && levelM === null ? 'NO_VALUE' : { atMs, flowM3s, levelM };
 }
@@ -91,23 +92,23 @@ export function parseReadingBatch(
   readings: readonly unknown[],
   nowMs: number,
 ): { samples: Sample[]; rejectedReadings: RejectedReading[] } {
-  const samplesByTime = new Map<number, Sample>();
+  const parsedSamples: Sample[] = [];
   const rejectedReadings: RejectedReading[] = [];
   readings.forEach((input, index) => {
     const result = parseReading(input, nowMs);
-    if (typeof result === 'string') {
-      rejectedReadings.push({ index, code: result });
-      return;
-    }
-    const sample = samplesByTime.get(result.atMs) ?? result;
-    sample.flowM3s ??= result.flowM3s;
-    sample.levelM ??= result.levelM;
-    samplesByTime.set(sample.atMs, sample);
+    if (typeof result === 'string') rejectedReadings.push({ index, code: result });
+    else parsedSamples.push(result);
   });
-  return {
-    samples: [...samplesByTime.values()].sort((first, second) => first.atMs - second.atMs),
-    rejectedReadings,
-  };
+
+  const samples: Sample[] = [];
+  for (const sample of parsedSamples.sort((first, second) => first.atMs - second.atMs)) {
+    const previous = samples.at(-1);
+    if (previous?.atMs === sample.atMs) {
+      previous.flowM3s ??= sample.flowM3s;
+      previous.levelM ??= sample.levelM;
+    } else samples.push(sample);
+  }
+  return { samples, rejectedReadings };
 }
 
 /**

@@ -1,10 +1,10 @@
 import {
   addLocalDays,
+  DAY_MS,
   getDateRangeInterval,
   getDayDifference,
   type Interval,
   toIsoString,
-  toLocalDate,
 } from '../common';
 
 export interface LocalDay extends Interval {
@@ -14,16 +14,29 @@ export interface LocalDay extends Interval {
 /** Returns the local day that contains `atMs`. */
 export type DayLocator = (atMs: number) => LocalDay;
 
-/** The locator caches the last day, so ascending times cost one time zone lookup per day. */
+/** By time zone, then by days since 1970. Finding a day's bounds costs more than integrating its readings. */
+const cachedDays = new Map<string, Map<number, LocalDay>>();
+
 export function createDayLocator(timeZone: string): DayLocator {
-  const getDay = (date: string): LocalDay => ({ date, ...getDateRangeInterval(date, date, timeZone) });
-  let day: LocalDay | undefined;
-  return (atMs) => {
-    if (day && atMs >= day.startMs && atMs < day.endMs) return day;
-    day = getDay(toLocalDate(atMs, timeZone));
-    // Clocks that are set back across midnight show the previous date again.
-    if (atMs >= day.endMs) day = getDay(addLocalDays(day.date, 1));
+  const days = cachedDays.get(timeZone) ?? new Map<number, LocalDay>();
+  cachedDays.set(timeZone, days);
+
+  function getDay(dayNumber: number): LocalDay {
+    let day = days.get(dayNumber);
+    if (!day) {
+      const date = addLocalDays('1970-01-01', dayNumber);
+      day = { date, ...getDateRangeInterval(date, date, timeZone) };
+      days.set(dayNumber, day);
+    }
     return day;
+  }
+
+  return (atMs) => {
+    // The local date differs from the UTC date by one day at most.
+    const dayNumber = Math.floor(atMs / DAY_MS);
+    const day = getDay(dayNumber);
+    if (atMs < day.startMs) return getDay(dayNumber - 1);
+    return atMs < day.endMs ? day : getDay(dayNumber + 1);
   };
 }
 

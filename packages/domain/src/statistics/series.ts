@@ -16,9 +16,18 @@ interface Total {
   sum: number;
 }
 
-/** Six decimals exceed any sensor's precision; the other digits would double the response. */
-function getAverage({ count, sum }: Total): number {
-  return Math.round((sum / count) * 1e6) / 1e6;
+/** Hourly averages make up most of a response, and 0.1 mm or 0.1 l/s is finer than a field sensor resolves. */
+const HOURLY_SCALE = 1e4;
+const SUMMARY_SCALE = 1e9;
+
+/** Returns the average, rounded to a multiple of `1 / scale`. */
+function getAverage({ count, sum }: Total, scale: number): number {
+  return Math.round((sum / count) * scale) / scale;
+}
+
+function addToTotal(total: Total, { count, sum }: Total): void {
+  total.count += count;
+  total.sum += sum;
 }
 
 /** Daily and overall averages are weighted by each hour's count, and so equal those of the raw readings. */
@@ -27,23 +36,21 @@ export function createHourlySeries(
   locateDay: DayLocator,
 ): Series {
   const rangeTotal: Total = { count: 0, sum: 0 };
-  const dayTotals = new Map<string, Total>();
+  const dayTotals: (Total & { date: string })[] = [];
   const values = series.timestamps.map((timestamp, index) => {
     const hourTotal = { count: counts[index] ?? 0, sum: sums[index] ?? 0 };
     const { date } = locateDay(timestamp * SECOND_MS);
-    const dayTotal = dayTotals.get(date) ?? { count: 0, sum: 0 };
-    dayTotals.set(date, dayTotal);
-    for (const total of [dayTotal, rangeTotal]) {
-      total.count += hourTotal.count;
-      total.sum += hourTotal.sum;
-    }
-    return getAverage(hourTotal);
+    const dayTotal = dayTotals.at(-1);
+    if (dayTotal?.date === date) addToTotal(dayTotal, hourTotal);
+    else dayTotals.push({ date, ...hourTotal });
+    addToTotal(rangeTotal, hourTotal);
+    return getAverage(hourTotal, HOURLY_SCALE);
   });
   return {
     ...series,
     resolution: 'hour',
     values,
-    dailyAverages: [...dayTotals].map(([date, total]) => ({ date, value: getAverage(total) })),
-    avg: rangeTotal.count > 0 ? getAverage(rangeTotal) : null,
+    dailyAverages: dayTotals.map((total) => ({ date: total.date, value: getAverage(total, SUMMARY_SCALE) })),
+    avg: rangeTotal.count > 0 ? getAverage(rangeTotal, SUMMARY_SCALE) : null,
   };
 }

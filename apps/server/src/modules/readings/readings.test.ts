@@ -90,6 +90,16 @@ test('concurrent batches leave the newest value on the station', async ({ statio
   expect(await station.load()).toMatchObject({ levelM: 0, lastReadingAt: getTestInstant('08:59') });
 });
 
+test('a reading is evaluated against a threshold edited since the previous one', async ({
+  district,
+  station,
+}) => {
+  await station.sendReading({ at: getTestInstant('08:59'), levelM: 1 });
+  await district.admin.patch(station.path, { levelMax: 2 });
+  await station.sendReading({ levelM: 2.5 });
+  expect(await district.listEvents('threshold')).toHaveLength(1);
+});
+
 test('the reading list is half-open, oldest first and paged', async ({ district, lead, station }) => {
   for (const time of ['08:30', '08:00', '08:20', '08:10'])
     await station.sendReading({ at: getTestInstant(time), levelM: 1 });

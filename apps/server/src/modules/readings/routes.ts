@@ -8,11 +8,13 @@ import {
 } from '@headgate/domain';
 import type { ServerModule } from '../../context';
 import { districtParamsSchema, districtResourceParamsSchema } from '../../plugins/authorization';
+import type { StationSnapshot } from './ingest';
 import { listReadings } from './repository';
 import { getSparkline, ingestReadings } from './service';
 
 export const readingsModule: ServerModule = {
   registerRoutes(app, context) {
+    const stationSnapshots = new Map<string, StationSnapshot>();
     app.post(
       '/device/readings',
       {
@@ -20,7 +22,7 @@ export const readingsModule: ServerModule = {
         logLevel: 'warn',
         schema: { body: readingBatchSchema, response: { 200: ingestResultSchema } },
       },
-      ({ device, body }) => ingestReadings(context, device.stationId, body.readings),
+      ({ device, body }) => ingestReadings(context, device.stationId, body.readings, stationSnapshots),
     );
 
     app.get(

@@ -1,5 +1,5 @@
 import { type Interval, type RollupIncrements, type Sample, toIsoString } from '@headgate/domain';
-import { getSingleRow, type Transaction } from '../../db/client';
+import type { Database, Transaction } from '../../db/client';
 import { requireFound } from '../../errors';
 import type { MonitoredStation } from '../stations/monitoring';
 import { getRollupParameters, ROLLUP_UPSERTS } from '../statistics/rollupRepository';
@@ -7,16 +7,47 @@ import { getRollupParameters, ROLLUP_UPSERTS } from '../statistics/rollupReposit
 const SAMPLE_PAGE_SIZE = 5000;
 const SAMPLE_COLUMNS = `round(date_part('epoch', at) * 1000) AS "atMs", flow_m3s AS "flowM3s", level_m AS "levelM"`;
 const TIME_ZONE_COLUMN = '(SELECT time_zone FROM districts WHERE id = district_id) AS "timeZone"';
+const FLOAT8_TYPE_ID = 701;
 
 export type IngestStation = MonitoredStation & { timeZone: string };
 
-/** Returns three `float8[]` literals. The driver's own conversion quotes and escapes every element. */
-function toSampleArrays(samples: readonly Sample[]): string[] {
+export interface SampleWrite {
+  /** With its new latest values. */
+  station: MonitoredStation & { nextEvaluationAt: string | null };
+  /** Null if the caller holds the station's row lock. */
+  expectedRowVersion: string | null;
+  newSamples: readonly Sample[];
+  increments: RollupIncrements;
+  nowMs: number;
+}
+
+export interface WriteResult {
+  rowVersion: string;
+  /** The district's current time zone. */
+  timeZone: string;
+}
+
+/** Returns a `float8[]` in PostgreSQL's binary format, which spares both sides the conversion to text. */
+function encodeColumn(samples: readonly Sample[], getValue: (sample: Sample) => number | null): Buffer {
+  // Dimension count, null flag, element type, length and lower bound.
+  const header = [1, 1, FLOAT8_TYPE_ID, samples.length, 1];
+  const buffer = Buffer.allocUnsafe(header.length * 4 + samples.length * 12);
+  let offset = 0;
+  for (const field of header) offset = buffer.writeInt32BE(field, offset);
+  for (const sample of samples) {
+    const value = getValue(sample);
+    offset = buffer.writeInt32BE(value === null ? -1 : 8, offset);
+    if (value !== null) offset = buffer.writeDoubleBE(value, offset);
+  }
+  return buffer.subarray(0, offset);
+}
+
+function encodeSamples(samples: readonly Sample[]): Buffer[] {
   return [
-    samples.map(({ atMs }) => atMs),
-    samples.map(({ flowM3s }) => flowM3s),
-    samples.map(({ levelM }) => levelM),
-  ].map((values) => `{${JSON.stringify(values).slice(1, -1)}}`);
+    encodeColumn(samples, ({ atMs }) => atMs),
+    encodeColumn(samples, ({ flowM3s }) => flowM3s),
+    encodeColumn(samples, ({ levelM }) => levelM),
+  ];
 }
 
 /** Serializes a station's batches; without the lock, concurrent ones corrupt the derived values. */
@@ -79,33 +110,34 @@ export async function fillSamples(
       ON CONFLICT (station_id, at) DO UPDATE
       SET flow_m3s = coalesce(readings.flow_m3s, excluded.flow_m3s),
         level_m = coalesce(readings.level_m, excluded.level_m)`,
-    values: [stationId, ...toSampleArrays(samples)],
+    values: [stationId, ...encodeSamples(samples)],
   });
 }
 
 /**
- * Stores `newSamples`, the rollup increments and the station's latest values in one round trip.
- * Returns the district's current time zone.
+ * Stores new readings, their rollup increments and the station's latest values in one statement.
+ * Stores nothing, and returns undefined, if the station's row no longer has `expectedRowVersion`.
  */
 export async function storeSamples(
-  tx: Transaction,
-  station: MonitoredStation & { nextEvaluationAt: string | null },
-  newSamples: readonly Sample[],
-  increments: RollupIncrements,
-  nowMs: number,
-): Promise<string> {
-  const { rows } = await tx.$client.query<{ timeZone: string }>({
+  db: Database,
+  { station, expectedRowVersion, newSamples, increments, nowMs }: SampleWrite,
+): Promise<WriteResult | undefined> {
+  const { rows } = await db.$client.query<WriteResult>({
     name: 'store_samples',
-    text: `WITH ${ROLLUP_UPSERTS}, inserted_readings AS (
+    text: `WITH station AS (
+        UPDATE stations SET flow_m3s = $7, flow_at = $8, level_m = $9, level_at = $10,
+          condition_keys = $11, next_evaluation_at = $12, last_contact_at = $13
+        WHERE id = $1 AND xmin = coalesce($14, xmin)
+        RETURNING id, xmin AS "rowVersion", ${TIME_ZONE_COLUMN}
+      ), inserted_readings AS (
         INSERT INTO readings (station_id, at, flow_m3s, level_m)
-        SELECT $1, to_timestamp(unnest($4::int8[])::float8 / 1000), unnest($5::float8[]), unnest($6::float8[])
-      )
-      UPDATE stations SET flow_m3s = $7, flow_at = $8, level_m = $9, level_at = $10,
-        condition_keys = $11, next_evaluation_at = $12, last_contact_at = $13
-      WHERE id = $1 RETURNING ${TIME_ZONE_COLUMN}`,
+        SELECT id, to_timestamp(unnest($4::float8[]) / 1000), unnest($5::float8[]), unnest($6::float8[])
+        FROM station
+      ), ${ROLLUP_UPSERTS}
+      SELECT "rowVersion", "timeZone" FROM station`,
     values: [
       ...getRollupParameters(station.id, increments),
-      ...toSampleArrays(newSamples),
+      ...encodeSamples(newSamples),
       station.flowM3s,
       station.flowAt,
       station.levelM,
@@ -113,7 +145,8 @@ export async function storeSamples(
       station.conditionKeys,
       station.nextEvaluationAt,
       toIsoString(nowMs),
+      expectedRowVersion,
     ],
   });
-  return getSingleRow(rows).timeZone;
+  return rows[0];
 }

@@ -1,88 +1,36 @@
 import {
   DAY_MS,
-  findAdditions,
-  getRollupIncrements,
   type IngestResult,
-  listNeighborIntervals,
   type Metric,
-  metricDefinitions,
-  metrics,
   MINUTE_MS,
   parseReadingBatch,
-  type Sample,
   SECOND_MS,
   type Sparkline,
-  toEpochMs,
   toIsoString,
 } from '@headgate/domain';
 import type { ServerContext } from '../../context';
-import type { Transaction } from '../../db/client';
 import type { DistrictResourceKey } from '../../plugins/authorization';
-import { type MonitoredStation, monitorStation } from '../stations/monitoring';
 import { getStationView } from '../stations/repository';
-import { rebuildStationRollups } from '../statistics/rebuild';
+import { appendSamples, mergeSamples, type StationSnapshot } from './ingest';
 import { listBucketPeaks } from './repository';
-import * as repository from './sampleRepository';
 
 /** Equals the longest interval that is not a gap, so that a regular logger leaves no bucket empty. */
 const SPARKLINE_BUCKET_MS = 30 * MINUTE_MS;
 
-/** Backfill never replaces a newer value. `samples` is oldest first. */
-function applyLatestValues(station: MonitoredStation, samples: readonly Sample[]): MonitoredStation {
-  const updated = { ...station };
-  for (const metric of metrics) {
-    const { valueKey, timeKey } = metricDefinitions[metric];
-    const newest = samples.findLast((sample) => sample[valueKey] !== null);
-    if (newest && newest.atMs > toEpochMs(station[timeKey] ?? -Infinity)) {
-      updated[valueKey] = newest[valueKey];
-      updated[timeKey] = toIsoString(newest.atMs);
-    }
-  }
-  return updated;
-}
-
-/** Returns the stored readings that `samples` repeat or adjoin. */
-async function loadNeighbors(
-  tx: Transaction,
-  station: MonitoredStation,
-  samples: readonly Sample[],
-): Promise<Sample[]> {
-  const { id, flowAt, levelAt, flowM3s } = station;
-  const lastReadingMs = Math.max(toEpochMs(flowAt ?? -Infinity), toEpochMs(levelAt ?? -Infinity));
-  if (samples.some(({ atMs }) => atMs <= lastReadingMs))
-    return repository.listSamples(tx, id, listNeighborIntervals(samples));
-  // The usual batch follows everything stored, and so adjoins only the latest flow.
-  return flowAt === null ? [] : [{ atMs: toEpochMs(flowAt), flowM3s, levelM: null }];
-}
-
 export async function ingestReadings(
-  { runTransaction, clock, changeBus }: ServerContext,
+  context: ServerContext,
   stationId: string,
   readings: readonly unknown[],
+  snapshots = new Map<string, StationSnapshot>(),
 ): Promise<IngestResult> {
-  const { samples, rejectedReadings } = parseReadingBatch(readings, clock.now());
+  const { samples, rejectedReadings } = parseReadingBatch(readings, context.clock.now());
   if (samples.length === 0) return { acceptedCount: 0, duplicateCount: 0, rejectedReadings };
 
-  const { districtId, acceptedCount } = await runTransaction(async (tx) => {
-    const lockedStation = await repository.lockIngestStation(tx, stationId);
-    const neighbors = await loadNeighbors(tx, lockedStation, samples);
-    const { additions, newSamples, fills } = findAdditions(samples, neighbors);
-    if (fills.length > 0) await repository.fillSamples(tx, stationId, fills);
-
-    const station = applyLatestValues(lockedStation, samples);
-    const nowMs = clock.now();
-    const timeZone = await repository.storeSamples(
-      tx,
-      { ...station, ...(await monitorStation(tx, station, nowMs)) },
-      newSamples,
-      getRollupIncrements(neighbors, additions, lockedStation.timeZone),
-      nowMs,
-    );
-    // The zone was read before the wait for the station's lock, during which a change may have been rebuilt.
-    if (timeZone !== lockedStation.timeZone) await rebuildStationRollups(tx, stationId, timeZone);
-    return { districtId: station.districtId, acceptedCount: newSamples.length };
-  });
-  changeBus.publishStationChange(districtId, stationId);
+  const { snapshot, acceptedCount } =
+    (await appendSamples(context, snapshots.get(stationId), samples)) ??
+    (await mergeSamples(context, stationId, samples));
+  snapshots.set(stationId, snapshot);
+  context.changeBus.publishStationChange(snapshot.station.districtId, stationId);
   return {
     acceptedCount,
     duplicateCount: readings.length - rejectedReadings.length - acceptedCount,

@@ -4,13 +4,13 @@ import { type Database, getSingleRow, type Transaction } from '../../db/client';
 import { stations } from '../../db/schema/stations';
 import { hourlyRollups, rollupRebuilds, usageDays } from '../../db/schema/statistics';
 
-/** `WITH` entries that add increments to a station's rollups; `getRollupParameters` supplies $1 to $3. */
+/** `WITH` entries that add increments to the rollups of a preceding entry `station`; see `getRollupParameters`. */
 export const ROLLUP_UPSERTS = `upserted_hours AS (
     INSERT INTO hourly_rollups AS stored
       (station_id, start_at, flow_count, flow_sum, flow_min, flow_max, level_count, level_sum, level_min, level_max)
-    SELECT $1, to_timestamp(start_ms / 1000),
+    SELECT station.id, to_timestamp(start_ms / 1000),
       flow_count, flow_sum, flow_min, flow_max, level_count, level_sum, level_min, level_max
-    FROM json_to_recordset($2) AS increment(start_ms float8,
+    FROM station, json_to_recordset($2) AS increment(start_ms float8,
       flow_count int, flow_sum float8, flow_min float8, flow_max float8,
       level_count int, level_sum float8, level_min float8, level_max float8)
     ON CONFLICT (station_id, start_at) DO UPDATE SET
@@ -25,8 +25,8 @@ export const ROLLUP_UPSERTS = `upserted_hours AS (
   ), upserted_days AS (
     INSERT INTO usage_days AS stored
       (station_id, date, first_flow_at, covered_ms, exact_volume_m3, reverse_volume_m3)
-    SELECT $1, date, to_timestamp(first_flow_ms / 1000), covered_ms, volume_m3, reverse_volume_m3
-    FROM json_to_recordset($3) AS increment(
+    SELECT station.id, date, to_timestamp(first_flow_ms / 1000), covered_ms, volume_m3, reverse_volume_m3
+    FROM station, json_to_recordset($3) AS increment(
       date date, first_flow_ms float8, covered_ms int, volume_m3 numeric, reverse_volume_m3 numeric)
     ON CONFLICT (station_id, date) DO UPDATE SET
       first_flow_at = least(stored.first_flow_at, excluded.first_flow_at),
@@ -35,6 +35,7 @@ export const ROLLUP_UPSERTS = `upserted_hours AS (
       reverse_volume_m3 = stored.reverse_volume_m3 + excluded.reverse_volume_m3
   )`;
 
+/** Returns $1 to $3 of a statement that contains `ROLLUP_UPSERTS`. */
 export function getRollupParameters(stationId: string, { hours, days }: RollupIncrements): string[] {
   const hourRecords = hours.map(({ startMs, flow, level }) => ({
     start_ms: startMs,
@@ -62,7 +63,10 @@ export async function addRollupIncrements(
   stationId: string,
   increments: RollupIncrements,
 ): Promise<void> {
-  await tx.$client.query(`WITH ${ROLLUP_UPSERTS} SELECT`, getRollupParameters(stationId, increments));
+  await tx.$client.query(
+    `WITH station AS (SELECT $1::uuid AS id), ${ROLLUP_UPSERTS} SELECT`,
+    getRollupParameters(stationId, increments),
+  );
 }
 
 export async function deleteRollups(tx: Transaction, stationId: string): Promise<void> {
@@ -89,8 +93,9 @@ export async function listQueuedStationIds(db: Database, districtId: string | un
 
 /** Locks the station and returns its district's id, or undefined if another transaction has rebuilt it. */
 export async function claimRebuild(tx: Transaction, stationId: string): Promise<string | undefined> {
+  // Unlike a plain lock, an update changes the row version, and so invalidates snapshots with the old time zone.
   const { districtId } = getSingleRow(
-    await tx.select().from(stations).where(eq(stations.id, stationId)).for('no key update'),
+    await tx.update(stations).set({ kind: stations.kind }).where(eq(stations.id, stationId)).returning(),
   );
   const { rowCount } = await tx.delete(rollupRebuilds).where(eq(rollupRebuilds.stationId, stationId));
   return rowCount ? districtId : undefined;

@@ -1,6 +1,7 @@
 import { MINUTE_MS, toIsoString } from '@headgate/domain';
 import fc from 'fast-check';
 import { expect } from 'vitest';
+import { createApiClient } from '../../../test/apiClient';
 import { test } from '../../../test/fixtures';
 import { createReadings, sendReadings } from '../../../test/readingFixtures';
 
@@ -156,4 +157,25 @@ test('a rebuild restores damaged rollups, and the job finishes an interrupted on
   await server.runJobs();
   await expectRollupsToMatchReadings(server, station, 'America/Boise');
   expect(await server.query('SELECT FROM rollup_rebuilds')).toEqual([]);
+});
+
+test('appended readings follow what another instance or a time zone change wrote', async ({
+  server,
+  district,
+  station,
+}) => {
+  const { url } = await server.startInstance();
+  const devices = [station.device, createApiClient(() => url, station.device.token)];
+  const readings = createReadings(
+    '2027-07-10T16:00Z',
+    '2027-07-10T20:00Z',
+    (index) => ({ flowM3s: index }),
+    15,
+  );
+  for (const [index, reading] of readings.entries()) {
+    if (index === 10) await district.admin.patch(district.path, { timeZone: 'Asia/Kolkata' });
+    await devices[Math.floor(index / 3) % 2].post('/device/readings', { readings: [reading] });
+  }
+  expect(await server.query('SELECT FROM readings')).toHaveLength(readings.length);
+  await expectRollupsToMatchReadings(server, station, 'Asia/Kolkata');
 });

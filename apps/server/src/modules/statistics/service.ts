@@ -8,7 +8,6 @@ import {
   type StatisticsQuery,
 } from '@headgate/domain';
 import type { Database } from '../../db/client';
-import { requireFound } from '../../errors';
 import { getDistrictRow } from '../districts/repository';
 import * as repository from './repository';
 
@@ -20,26 +19,14 @@ export async function getStatistics(
   const { timeZone } = await getDistrictRow(db, districtId);
   const interval = getDateRangeInterval(from, to, timeZone);
   const locateDay = createDayLocator(timeZone);
-  const rows = await repository.listHourlyColumns(db, districtId, stationIds, metric, interval);
 
-  const series: Series[] = [];
-  for (const stationId of new Set(stationIds)) {
-    const columns = requireFound(
-      rows.find((row) => row.stationId === stationId),
-      'station',
-      stationId,
-    );
-    const hourlySeries = createHourlySeries(columns, locateDay);
+  async function getSeries(id: string): Promise<Series> {
+    const columns = await repository.getHourlyColumns(db, { districtId, id }, metric, interval);
+    const series = createHourlySeries(columns, locateDay);
     const readingCount = columns.counts.reduce((total, count) => total + count, 0);
-    series.push(
-      readingCount > MAX_RAW_POINTS
-        ? hourlySeries
-        : {
-            ...hourlySeries,
-            resolution: 'raw',
-            ...(await repository.getRawPoints(db, stationId, metric, interval)),
-          },
-    );
+    if (readingCount > MAX_RAW_POINTS) return series;
+    return { ...series, resolution: 'raw', ...(await repository.getRawPoints(db, id, metric, interval)) };
   }
-  return { series };
+
+  return { series: await Promise.all([...new Set(stationIds)].map(getSeries)) };
 }
