@@ -56,7 +56,7 @@ test('acceptance 11, check-in distance: disabled at 300 m, succeeds at 80 m', as
 
   await inspection.moveTo(-80);
   await checkInAt(phone, 'Mill Check');
-  await expect(phone.getText(/^Checked in 09:0\d · 80 m$/)).toBeVisible();
+  await expect(phone.getText(/^Checked in 09:0\d · 80\sm$/)).toBeVisible();
   await expect(phone.map.getByRole('img', { name: 'Point 1, Mill Check, checked in' })).toBeVisible();
   expect(await order.listCheckIns()).toMatchObject([{ stationId: order.pointIds[0], distanceM: 80 }]);
 });
@@ -71,7 +71,8 @@ test('acceptance 12, submit: the order becomes submitted and the lead sees the t
   await expect(phone.getText('Check in at 1 more point to submit.')).toBeVisible();
   await expect(phone.getButton('Submit')).toBeDisabled();
   await inspection.moveTo(SPACING_M);
-  await checkInAt(phone, 'East Lateral');
+  await phone.pressButton(/^You are at East Lateral/);
+  await phone.pressButton('Save check-in');
   await phone.pressButton('Submit');
   await expect(phone.getText(/^Submitted · today/)).toBeVisible();
   await expect(phone.getText(/^Recording track/)).toBeHidden();
@@ -83,7 +84,7 @@ test('acceptance 12, submit: the order becomes submitted and the lead sees the t
   await phone.signIn(district.lead.user);
   await inspection.openOrder();
   await expect(phone.getText('150 m')).toBeVisible();
-  await expect(phone.getText(/^Checked in 09:0\d · 0 m$/)).toHaveCount(2);
+  await expect(phone.getText(/^Checked in 09:0\d · 0\sm$/)).toHaveCount(2);
   await expectTrackDrawn(phone);
 });
 
@@ -128,7 +129,7 @@ test('a round without signal, with a photo and a restart halfway, arrives once a
   });
   phone.setConnected(true);
   await phone.pressButton(/^Offline, data from/);
-  await expect(phone.getText(/^Checked in 09:0\d · 0 m$/)).toHaveCount(2);
+  await expect(phone.getText(/^Checked in 09:0\d · 0\sm$/)).toHaveCount(2);
   await phone.pressButton('Submit');
   await expect(phone.getText(/^Submitted · today/)).toBeVisible();
 
@@ -163,7 +164,7 @@ test('a photo that is not an image or is too large gets an error, and the check-
   await page.evaluate(async (byteCount) => {
     const cache = await caches.open('headgate.files');
     await cache.put((await cache.keys())[0], new Response(new Uint8Array(byteCount)));
-  }, MAX_IMAGE_BYTES + 1);
+  }, MAX_IMAGE_BYTES + 1_000_000);
   phone.setConnected(true);
   await page.reload();
   await phone.openTab('Me');

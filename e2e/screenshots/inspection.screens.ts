@@ -35,7 +35,9 @@ test('inspection, inspector', async ({ context, phone, server, captureScreen }) 
 
   await setPosition(phone, getPositionNorthOf(server.demo.stations.get('Orchard Turnout'), 78));
   await context.grantPermissions(['geolocation']);
-  await phone.pressButton('Check in at Orchard Turnout');
+  await phone.pressButton('Show my position');
+  await captureScreen('order-accepted');
+  await phone.pressButton(/^You are at Orchard Turnout/);
   const frame = renderFrame({ scene: 'headworks', position: { pan: 0, tilt: 0, zoom: 0.3 }, width: 1280 });
   await choosePhoto(phone, await frame.jpeg().toBuffer());
   await phone.getInput('Note (optional)').fill('Gate seal leaks on the left side.');

@@ -74,8 +74,11 @@ export function useFieldWorkSync(): void {
   useEffect(() => {
     if (!token) return undefined;
     // The stored order gets the check-in before the queue drops it, so its point never looks open again.
+    // If storage is full, that write fails, and the queue must drain all the same.
     queue.setTransport(
-      createQueueTransport(token, fileStore, (checkIn) => acceptedOrders.addCheckIn(checkIn)),
+      createQueueTransport(token, fileStore, (checkIn) =>
+        Promise.allSettled([acceptedOrders.addCheckIn(checkIn)]),
+      ),
     );
     requestFlush(queue);
     const timer = setInterval(() => requestFlush(queue), FLUSH_INTERVAL_MS);

@@ -77,7 +77,7 @@ export async function sendOrderAction(key: OrderKey, action: OrderAction): Promi
 export function createQueueTransport(
   token: string,
   fileStore: FileStore,
-  onCheckInSent: (checkIn: CheckIn) => Promise<void>,
+  onCheckInSent: (checkIn: CheckIn) => Promise<unknown>,
 ): QueueTransport {
   const config = { headers: { Authorization: `Bearer ${token}` } };
   return {

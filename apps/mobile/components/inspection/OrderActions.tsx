@@ -6,8 +6,10 @@ import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Text } from '@/components/ui/Text';
 import { useAdapters } from '@/contexts/AdaptersContext';
+import type { DisplayedPoint } from '@/hooks/useOrderProgress';
 import { useOrderAction } from '@/hooks/useOrders';
 import { useAppNavigation } from '@/navigation/types';
+import { ArrivalNotice } from './ArrivalNotice';
 
 export function LeadActions({ order }: { order: WorkOrder }): ReactNode {
   const navigation = useAppNavigation();
@@ -33,10 +35,10 @@ export function LeadActions({ order }: { order: WorkOrder }): ReactNode {
 /** Accept or Submit, for an open order. */
 export function InspectorActions({
   order,
-  openPointCount,
+  openPoints,
 }: {
   order: WorkOrder;
-  openPointCount: number;
+  openPoints: DisplayedPoint[];
 }): ReactNode {
   const { locationProvider } = useAdapters();
   const { mutate, isPending, error } = useOrderAction(order);
@@ -50,7 +52,7 @@ export function InspectorActions({
       <>
         <ErrorNotice error={error} />
         <Text variant="caption" isCentered>
-          From now until you submit, your location is recorded while the app is open.
+          Once you accept, your location is recorded while the app is open, until you submit.
         </Text>
         <Button
           label="Accept"
@@ -63,14 +65,15 @@ export function InspectorActions({
   return (
     <>
       <ErrorNotice error={error} />
-      {openPointCount > 0 && (
+      <ArrivalNotice order={order} openPoints={openPoints} />
+      {openPoints.length > 0 && (
         <Text variant="caption" isCentered>
-          Check in at {formatCount(openPointCount, 'more point')} to submit.
+          Check in at {formatCount(openPoints.length, 'more point')} to submit.
         </Text>
       )}
       <Button
         label="Submit"
-        disabled={openPointCount > 0}
+        disabled={openPoints.length > 0}
         isLoading={isPending}
         onPress={() => mutate('submit')}
       />

@@ -2,7 +2,7 @@ import { isOrderOpen, MAX_CHECK_IN_DISTANCE_M, type Track, type WorkOrder } from
 import { radii } from '@headgate/theme';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize from 'lucide-react-native/icons/maximize-2';
-import Scan from 'lucide-react-native/icons/scan';
+import Route from 'lucide-react-native/icons/route';
 import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { MapView, type MapViewHandle } from '@/components/map/MapView';
@@ -59,7 +59,7 @@ export function OrderMap({ order, points, track, isTrackLoaded, onExpand, style 
       />
       <Column gap={6} style={styles.controls}>
         {onExpand && <IconButton icon={Maximize} label="Open large map" onPress={onExpand} />}
-        <IconButton icon={Scan} label="Show all points" onPress={() => mapRef.current?.fitContent()} />
+        <IconButton icon={Route} label="Show all points" onPress={() => mapRef.current?.fitContent()} />
         {isOpen && fix && (
           <IconButton
             icon={LocateFixed}

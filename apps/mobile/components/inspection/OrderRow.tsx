@@ -24,9 +24,7 @@ export function OrderRow({ order }: { order: WorkOrder }): ReactNode {
     <Card style={styles.card} onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}>
       <Column gap={4}>
         <Row justify="space-between" align="flex-start">
-          <Text variant="label" numberOfLines={2}>
-            {order.title}
-          </Text>
+          <Text variant="label">{order.title}</Text>
           <Badge {...orderBadges[order.status]} />
         </Row>
         <Text variant="caption">

@@ -8,11 +8,11 @@ import {
   MAX_CHECK_IN_DISTANCE_M,
   type WorkOrder,
 } from '@headgate/domain';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { ListCard } from '@/components/ui/ListCard';
 import { useCurrentFix, useLocationAccess } from '@/hooks/useLocation';
+import { useOpenCheckIn } from '@/hooks/useOpenCheckIn';
 import type { DisplayedPoint } from '@/hooks/useOrderProgress';
-import { useAppNavigation } from '@/navigation/types';
 import { CheckInRow } from './CheckInRow';
 import { OpenPointRow } from './OpenPointRow';
 
@@ -26,9 +26,9 @@ function getAvailability(
   const accuracyText = `${distanceText} · GPS ±${formatDistance(fix.accuracyM)}`;
   switch (findCheckInViolation(distanceM, fix.accuracyM)) {
     case 'DISTANCE_EXCEEDED':
-      return { subtitle: `${distanceText} · get within ${MAX_CHECK_IN_DISTANCE_M}\u00A0m` };
+      return { subtitle: `${distanceText} · get within ${formatDistance(MAX_CHECK_IN_DISTANCE_M)}` };
     case 'ACCURACY_INSUFFICIENT':
-      return { subtitle: `${accuracyText}, needs ±${MAX_CHECK_IN_ACCURACY_M}\u00A0m or better` };
+      return { subtitle: `${accuracyText}, needs ±${formatDistance(MAX_CHECK_IN_ACCURACY_M)} or better` };
     case null:
       return { subtitle: accuracyText, allowedFix: fix };
   }
@@ -41,29 +41,11 @@ interface PointListProps {
   isActive: boolean;
 }
 
-export function PointList({
-  order: { id: workOrderId, districtId },
-  points,
-  isActive,
-}: PointListProps): ReactNode {
-  const navigation = useAppNavigation();
+export function PointList({ order, points, isActive }: PointListProps): ReactNode {
   const currentFix = useCurrentFix();
   const { data: access = 'granted' } = useLocationAccess(isActive);
   const waitingText = access === 'granted' ? 'Waiting for GPS' : 'Needs your location';
-  const openCheckIn = useCallback(
-    (point: DisplayedPoint, fix: LocationFix) =>
-      navigation.navigate('CheckIn', {
-        districtId,
-        workOrderId,
-        stationId: point.stationId,
-        pointName: point.name,
-        fix,
-        distanceM: getDistanceM(fix, point),
-        note: '',
-        photoUri: null,
-      }),
-    [navigation, districtId, workOrderId],
-  );
+  const openCheckIn = useOpenCheckIn(order);
 
   return (
     <ListCard>

@@ -35,7 +35,7 @@ export function ProgressRing({
         </Svg>
       </View>
       <Text variant={totalCount < 10 ? 'control' : 'badge'} maxFontSizeMultiplier={1}>
-        {totalCount < 100 ? `${doneCount}/${totalCount}` : doneCount}
+        {totalCount < 100 ? `${doneCount}/${totalCount}` : `${Math.floor((100 * doneCount) / totalCount)}%`}
       </Text>
     </View>
   );

@@ -1,6 +1,7 @@
 import {
   formatDistance,
   formatDuration,
+  formatTime,
   getTrackDurationMs,
   isOrderOpen,
   isOrderOverdue,
@@ -25,6 +26,7 @@ import { Notice } from '@/components/ui/Notice';
 import { OfflineBar } from '@/components/ui/OfflineBar';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
 import { useDistrict, usePermission } from '@/contexts/SessionContext';
@@ -44,19 +46,19 @@ function LoadedOrder({ order, children }: PropsWithChildren<{ order: OrderDetail
   const nowMs = useNow([toEpochMs(order.dueAt) + 1]);
   const points = useOrderPoints(order);
   const { track, isLoaded } = useOrderTrack(order);
-  const doneCount = points.filter(({ checkIn }) => checkIn).length;
+  const openPoints = points.filter(({ checkIn }) => !checkIn);
   const isActive = !canManage && order.status === 'accepted';
 
   return (
     <StackScreen
       title={order.title}
       subtitle={`${orderBadges[order.status].label} · ${describeOrderTime(order, nowMs, timeZone)}`}
-      actions={<ProgressRing doneCount={doneCount} totalCount={points.length} />}
+      actions={<ProgressRing doneCount={points.length - openPoints.length} totalCount={points.length} />}
       footer={
         canManage ? (
           <LeadActions order={order} />
         ) : (
-          isOrderOpen(order) && <InspectorActions order={order} openPointCount={points.length - doneCount} />
+          isOrderOpen(order) && <InspectorActions order={order} openPoints={openPoints} />
         )
       }
     >
@@ -85,7 +87,7 @@ function LoadedOrder({ order, children }: PropsWithChildren<{ order: OrderDetail
         {order.acceptedAt !== null && !isActive && (
           <FactTiles
             facts={{
-              Inspector: order.assigneeName,
+              Started: track.startedAt ? formatTime(track.startedAt, timeZone) : UNKNOWN_VALUE,
               'Track length': track.end ? formatDistance(track.lengthM) : UNKNOWN_VALUE,
               Duration: track.end ? formatDuration(getTrackDurationMs(track)) : UNKNOWN_VALUE,
             }}
@@ -97,6 +99,7 @@ function LoadedOrder({ order, children }: PropsWithChildren<{ order: OrderDetail
             <Text selectable>{order.note}</Text>
           </Card>
         )}
+        {canManage && <SectionTitle>{`Check-ins by ${order.assigneeName}`}</SectionTitle>}
         <PointList order={order} points={points} isActive={isActive} />
         <OrderHistory order={order} nowMs={nowMs} />
       </ScrollBody>

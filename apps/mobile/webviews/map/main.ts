@@ -123,5 +123,8 @@ function handleMessage(message: MapHostMessage): void {
   if (!hasFittedContent) fitContent();
 }
 
-map.on('resize', () => !hasFittedContent && fitContent());
+map.on('resize', ({ oldSize, newSize }) => {
+  const hasWidthChanged = oldSize.x > 0 && oldSize.x !== newSize.x;
+  if (!hasFittedContent || (hasWidthChanged && orderLayer.getBounds())) fitContent();
+});
 map.on('click', ({ latlng }) => postToHost({ type: 'mapPress', coordinates: latlng.wrap() }));

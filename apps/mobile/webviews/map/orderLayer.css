@@ -20,6 +20,17 @@
 .order-point.done {
   background: var(--success);
 }
+.compact-points .order-point {
+  min-width: 10px;
+  height: 10px;
+  padding: 0;
+  border: 0;
+  box-shadow: none;
+  font-size: 0;
+}
+.compact-points .order-point * {
+  display: none;
+}
 .order-point .site-name {
   position: absolute;
   top: 22px;

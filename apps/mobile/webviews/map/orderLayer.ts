@@ -3,6 +3,10 @@ import * as L from 'leaflet';
 import { createElement, createIcon } from './dom';
 import type { MapOrderPoint } from './protocol';
 
+/** Beyond this many points, markers shrink to dots below `MIN_DETAIL_ZOOM`, so that they do not hide the track. */
+const MAX_OVERVIEW_MARKER_COUNT = 12;
+const MIN_DETAIL_ZOOM = 13;
+
 function createMarker(
   position: L.LatLngExpression,
   html: HTMLElement,
@@ -38,6 +42,10 @@ export class OrderLayer {
 
   constructor(private readonly map: L.Map) {
     map.addLayer(this.pointGroup).addLayer(this.positionGroup);
+    map.on('zoomend', () => {
+      const isCompact = this.points.length > MAX_OVERVIEW_MARKER_COUNT && map.getZoom() < MIN_DETAIL_ZOOM;
+      map.getContainer().classList.toggle('compact-points', isCompact);
+    });
   }
 
   /** Returns the extent of the points and the track, or null if the map shows no order. */

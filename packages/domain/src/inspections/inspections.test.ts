@@ -116,5 +116,10 @@ test('only an open order is overdue', () => {
 });
 
 test('distances switch to kilometres at 1,000 m', () => {
-  expect([0, 999, 1000, 6449].map(formatDistance)).toEqual(['0 m', '999 m', '1.0 km', '6.4 km']);
+  expect([0, 999, 1000, 6449].map(formatDistance)).toEqual([
+    '0\u00A0m',
+    '999\u00A0m',
+    '1.0\u00A0km',
+    '6.4\u00A0km',
+  ]);
 });

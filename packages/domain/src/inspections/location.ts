@@ -20,9 +20,9 @@ export function getDistanceM(from: Coordinates, to: Coordinates): number {
   return getDistance(from, to);
 }
 
-/** Formats `78 m` or `6.4 km`. */
+/** Formats `78 m` or `6.4 km`, with a no-break space. */
 export function formatDistance(distanceM: number): string {
-  return distanceM < 1000 ? `${distanceM} m` : `${formatNumber(distanceM / 1000, 1)} km`;
+  return distanceM < 1000 ? `${distanceM}\u00A0m` : `${formatNumber(distanceM / 1000, 1)}\u00A0km`;
 }
 
 /** Returns the error code with which a check-in is refused, or null if it is allowed. */

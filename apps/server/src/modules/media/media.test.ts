@@ -45,6 +45,7 @@ test('a file that is not an image, or is too large, is refused with its cause', 
     [jpeg.subarray(0, jpeg.length / 2), 400, 'unreadable'],
     [Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'), 400, 'unreadable'],
     [Buffer.concat([jpeg], MAX_IMAGE_BYTES + 1), 413, 'tooManyBytes'],
+    [Buffer.concat([jpeg], 2 * MAX_IMAGE_BYTES), 413, 'tooManyBytes'],
     [await createTestImage(10_000, 5001).jpeg({ optimiseCoding: false }).toBuffer(), 413, 'tooManyPixels'],
   ];
   for (const [bytes, status, cause] of cases) {

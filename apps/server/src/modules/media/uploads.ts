@@ -7,6 +7,7 @@ import { ApiError } from '../../errors';
 import { createImageSizeError } from './images';
 
 const MULTIPART_LIMITS = { fileSize: MAX_IMAGE_BYTES, files: 1, fields: 8, fieldSize: 1024 };
+const MAX_REQUEST_BYTES = MAX_IMAGE_BYTES + 64 * 1024;
 
 /** Body of an image upload. Extend it with the route's text fields. */
 export const imageUploadSchema = z.object({
@@ -20,6 +21,9 @@ export async function registerImageUploads(app: HttpServer): Promise<void> {
   await app.register(fastifyMultipart, { limits: MULTIPART_LIMITS });
   app.addHook('preValidation', async (request) => {
     if (!request.isMultipart()) return;
+    // The parser reports an oversized file only after it has read all of it.
+    if (Number(request.headers['content-length']) > MAX_REQUEST_BYTES)
+      throw createImageSizeError('tooManyBytes');
     const entries: [string, unknown][] = [];
     try {
       for await (const part of request.parts()) {
