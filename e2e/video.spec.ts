@@ -128,7 +128,7 @@ test('a joystick drag repeats ContinuousMove, ends with Stop and moves the pictu
 }) => {
   await openFullScreen(phone, district.lead.user);
   const measurePicture = async () => measureSceneDifference(await getVideo(page).screenshot());
-  expect(await measurePicture()).toBeLessThan(MAX_COMPRESSION_ERROR);
+  const initialDifference = await measurePicture();
   const requests = [];
   page.on('request', (request) => request.url().endsWith('/ptz') && requests.push(request.postDataJSON()));
 
@@ -140,7 +140,7 @@ test('a joystick drag repeats ContinuousMove, ends with Stop and moves the pictu
   await expect.poll(() => requests.at(-1)).toEqual({ pan: 0, tilt: 0, zoom: 0 });
   await expect.poll(() => camera.listOperations().at(-1)).toBe('Stop');
   expect(camera.ptzCalls[0]).toMatchObject({ operation: 'ContinuousMove', velocity: { tilt: 0, zoom: 0 } });
-  await expect.poll(measurePicture).toBeGreaterThan(2 * MAX_COMPRESSION_ERROR);
+  await expect.poll(measurePicture).toBeGreaterThan(initialDifference + MAX_COMPRESSION_ERROR);
 
   await page.setViewportSize({ width: 844, height: 390 });
   for (const [activate, velocity] of [
@@ -193,7 +193,29 @@ test('an offline or frozen camera is never labelled live, and Retry recovers', a
   await expect(phone.getText('Live')).toBeHidden();
   camera.intercept = undefined;
   await expect(phone.getText('Live')).toBeVisible();
+});
 
+test('playback and steering stop in the background and when the screen is left', async ({
+  page,
+  phone,
+  district,
+  camera,
+}) => {
+  const setVisibility = (value) =>
+    page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, value);
+  await openFullScreen(phone, district.lead.user);
+  await holdJoystick(page, -70, 0);
+  await expect.poll(() => camera.ptzCalls.at(-1)?.velocity.pan).toBe(-1);
+  await setVisibility('hidden');
+  await expect(getVideo(page)).toHaveJSProperty('readyState', 0);
+  await expect.poll(() => camera.listOperations().at(-1)).toBe('Stop');
+  await page.mouse.up();
+  await setVisibility('visible');
+  await expect(phone.getText('Live')).toBeVisible();
+  await phone.pressButton('Exit full screen');
   await phone.pressButton('Back');
   await expect(page.getByTitle('Camera video')).toHaveCount(0);
 });

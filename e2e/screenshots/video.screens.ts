@@ -49,9 +49,10 @@ test('video', async ({ page, phone, server, captureScreen }) => {
   server.activeScenarios.delete('weirCameraOffline');
   await expect(phone.getText('Live')).toBeVisible();
   await phone.pressButton('Full screen');
-  server.activeScenarios.add('weirCameraOffline');
+  await page.route('**/*.m4s', () => {});
   await expect(phone.getText('Not live')).toBeVisible();
   await captureScreen('camera-stalled');
+  server.activeScenarios.add('weirCameraOffline');
   await phone.pressButton('Exit full screen');
   await phone.pressButton('Back');
   await phone.pressButton('Back');

@@ -1,7 +1,7 @@
 import { isZeroVelocity, PTZ_REPEAT_INTERVAL_MS, type PtzVelocity, ZERO_VELOCITY } from '@headgate/domain';
 
-/** Also the shortest movement, so that a tap moves the camera by a visible step. */
-const MIN_REQUEST_INTERVAL_MS = 200;
+/** Limits the request rate of a drag, and makes a tap move the camera by a visible step. */
+const MIN_MOVE_DURATION_MS = 200;
 
 /**
  * Returns a function that sets some axes of a camera's velocity. One request is in flight at a time, so that a
@@ -20,16 +20,17 @@ export function createPtzSender(
 
   async function sendCurrentVelocity(): Promise<void> {
     const sentVelocity = velocity;
+    const isMoving = !isZeroVelocity(velocity);
     const repeatAtMs = performance.now() + PTZ_REPEAT_INTERVAL_MS;
     clearTimeout(repeatTimer);
     isBusy = true;
     await Promise.all([
       sendVelocity(sentVelocity),
-      new Promise((resolve) => setTimeout(resolve, MIN_REQUEST_INTERVAL_MS)),
+      isMoving && new Promise((resolve) => setTimeout(resolve, MIN_MOVE_DURATION_MS)),
     ]);
     isBusy = false;
     if (!isCurrent(sentVelocity)) void sendCurrentVelocity();
-    else if (!isZeroVelocity(velocity))
+    else if (isMoving)
       repeatTimer = setTimeout(() => void sendCurrentVelocity(), repeatAtMs - performance.now());
   }
 

@@ -9,14 +9,16 @@ import { Column, Row } from '@/components/ui/Stack';
 import { createStyleHook } from '@/contexts/ThemeContext';
 import { usePtz } from '@/hooks/usePtz';
 import { useBottomMargin } from '@/hooks/useScrollProps';
+import type { SnapshotUploads } from '@/hooks/useSnapshotUploads';
 import type { VideoPlayer } from '@/hooks/useVideoPlayer';
 import { Joystick } from './Joystick';
+import { SnapshotNotice } from './SnapshotNotice';
 import { ZoomButtons } from './ZoomButtons';
 
 interface CameraControlsProps {
   camera: Camera;
   player: VideoPlayer;
-  snapshotNotice: ReactNode;
+  uploads: SnapshotUploads;
   isLandscape: boolean;
 }
 
@@ -24,7 +26,7 @@ interface CameraControlsProps {
 export function CameraControls({
   camera: { id, ptz },
   player,
-  snapshotNotice,
+  uploads,
   isLandscape,
 }: CameraControlsProps): ReactNode {
   const styles = useStyles();
@@ -44,11 +46,13 @@ export function CameraControls({
     />
   );
   const notices = (
-    <Column gap={4} style={isLandscape ? styles.landscapeNotices : styles.portraitNotices}>
+    <Column gap={4} style={isLandscape ? styles.landscapeNotices : uploads.isUploading && styles.floating}>
       <View style={styles.noticeBackground}>
         {ptz && errorMessage !== undefined && <Notice tone="warning" message={errorMessage} />}
       </View>
-      <View style={styles.noticeBackground}>{snapshotNotice}</View>
+      <View style={styles.noticeBackground}>
+        <SnapshotNotice uploads={uploads} />
+      </View>
     </Column>
   );
 
@@ -68,24 +72,27 @@ export function CameraControls({
       </Column>
     </Row>
   ) : (
-    <Column gap={24} style={[styles.portrait, { paddingBottom }]}>
+    <View style={[styles.portrait, { paddingBottom }]}>
       {notices}
-      {ptz && (
-        <Row justify="space-between">
-          {joystick}
-          {zoomButtons}
-        </Row>
-      )}
-      {snapshotButton}
-    </Column>
+      <Column gap={24} style={styles.portraitButtons}>
+        {ptz && (
+          <Row justify="space-between">
+            {joystick}
+            {zoomButtons}
+          </Row>
+        )}
+        {snapshotButton}
+      </Column>
+    </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  portrait: { paddingTop: 12, paddingHorizontal: 28 },
+  portrait: { paddingHorizontal: spacing.gutter },
+  portraitButtons: { paddingTop: 12, paddingHorizontal: 12 },
   landscape: { paddingHorizontal: spacing.gutter, pointerEvents: 'box-none' },
-  // Out of the flow, so that neither the video nor a held control moves when a notice appears.
-  portraitNotices: { position: 'absolute', bottom: '100%', left: spacing.gutter, right: spacing.gutter },
+  // A brief notice must not move the video.
+  floating: { position: 'absolute', bottom: '100%', left: spacing.gutter, right: spacing.gutter },
   landscapeNotices: { flex: 1, maxWidth: 380 },
   noticeBackground: { borderRadius: radii.notice, backgroundColor: colors.background },
 }));

@@ -1,5 +1,5 @@
 import type { Camera } from '@headgate/domain';
-import { palettes, spacing } from '@headgate/theme';
+import { spacing } from '@headgate/theme';
 import { LinearGradient } from 'expo-linear-gradient';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
@@ -14,6 +14,9 @@ import { Text } from '@/components/ui/Text';
 import { useStation } from '@/hooks/useStations';
 import type { VideoStatus } from '@/hooks/useVideoPlayer';
 import { videoBadges } from './videoStatus';
+
+/** Eases out, so that the scrim has no visible edge on a bright sky. */
+const SCRIM_COLORS = ['#000A', '#0009', '#0008', '#0005', '#0002', '#0000'] as const;
 
 /** `portrait` and `landscape` are full screen. */
 export type CameraLayout = 'inline' | 'portrait' | 'landscape';
@@ -30,14 +33,10 @@ export function CameraHeader({ camera, status, layout, onBack }: CameraHeaderPro
   const { left, right } = useSafeAreaInsets();
   const station = useStation(camera.stationId).data;
   const isOverVideo = layout === 'landscape';
-  const { scrim } = palettes.dark;
   return (
     <Row gap={12} style={[styles.header, { paddingTop }]}>
       {isOverVideo && (
-        <LinearGradient
-          colors={[scrim, scrim, 'transparent']}
-          style={[styles.scrim, { left: -left, right: -right }]}
-        />
+        <LinearGradient colors={SCRIM_COLORS} style={[styles.scrim, { left: -left, right: -right }]} />
       )}
       <IconButton
         icon={layout === 'inline' ? ChevronLeft : X}
@@ -59,5 +58,5 @@ export function CameraHeader({ camera, status, layout, onBack }: CameraHeaderPro
 
 const styles = StyleSheet.create({
   header: { zIndex: 1, paddingHorizontal: spacing.gutter, paddingBottom: 12 },
-  scrim: { position: 'absolute', top: 0, bottom: -36, pointerEvents: 'none' },
+  scrim: { position: 'absolute', top: 0, bottom: -56, pointerEvents: 'none' },
 });

@@ -38,7 +38,6 @@ export function CameraView({ camera }: { camera: Camera }): ReactNode {
   const layout: CameraLayout = isFullScreen ? orientation : 'inline';
   const backgroundColor = isFullScreen ? VIDEO_BACKGROUND : colors.background;
   const hasFailed = player.status === 'failed' || player.status === 'disconnected';
-  const snapshotNotice = <SnapshotNotice uploads={uploads} />;
 
   return (
     <FixedScheme scheme={isFullScreen ? 'dark' : scheme}>
@@ -52,11 +51,10 @@ export function CameraView({ camera }: { camera: Camera }): ReactNode {
         />
         <View style={videoStyles[layout]}>
           <VideoView player={player} />
-          {!isFullScreen && (
-            // The whole picture is the button, unless it shows Retry.
+          {!isFullScreen && !hasFailed && (
             <Touchable
               aria-label="Full screen"
-              style={[styles.expandButton, !hasFailed && styles.fill]}
+              style={styles.expandButton}
               onPress={() => setIsFullScreen(true)}
             >
               <View style={styles.expandIcon}>
@@ -65,14 +63,14 @@ export function CameraView({ camera }: { camera: Camera }): ReactNode {
             </Touchable>
           )}
         </View>
-        {!isFullScreen && <SnapshotGallery camera={camera} notice={snapshotNotice} />}
+        {!isFullScreen && <SnapshotGallery camera={camera} notice={<SnapshotNotice uploads={uploads} />} />}
         {isFullScreen && isVisible && canOperate && (
           // Rotating replaces the controls under the user's thumb, which must stop the camera.
           <CameraControls
             key={layout}
             camera={camera}
             player={player}
-            snapshotNotice={snapshotNotice}
+            uploads={uploads}
             isLandscape={layout === 'landscape'}
           />
         )}
@@ -88,22 +86,19 @@ const videoStyles = StyleSheet.create({
     marginBottom: spacing.gap,
     borderRadius: radii.row,
     overflow: 'hidden',
-    backgroundColor: VIDEO_BACKGROUND,
   },
   portrait: { flex: 1 },
   landscape: { position: 'absolute', inset: 0 },
 });
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  screen: { flex: 1, overflow: 'hidden' },
   expandButton: {
     position: 'absolute',
-    right: 0,
-    bottom: 0,
+    inset: 0,
     padding: 10,
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
   },
-  fill: { left: 0, top: 0 },
   expandIcon: { padding: 12, borderRadius: radii.pill, backgroundColor: palettes.dark.scrim },
 });

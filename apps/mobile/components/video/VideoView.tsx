@@ -13,6 +13,7 @@ import { FixedScheme } from '@/contexts/ThemeContext';
 import type { VideoPlayer } from '@/hooks/useVideoPlayer';
 import { NEEDS_CONNECTION_MESSAGE } from '@/services/requestError';
 import { videoPageHtml } from '@/webviews/generated/video';
+import { VIDEO_BACKGROUND } from './videoStatus';
 
 const progressMessages = { loading: 'Connecting to the camera…', stalled: 'Picture frozen, reconnecting…' };
 const failures = {
@@ -65,7 +66,8 @@ export function VideoView({
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, pointerEvents: 'none' },
+  // The margin hides the sliver of letterbox that rounding leaves.
+  page: { flex: 1, margin: -1, backgroundColor: VIDEO_BACKGROUND, pointerEvents: 'none' },
   overlay: { position: 'absolute', inset: 0, backgroundColor: palettes.dark.scrim },
   opaque: { backgroundColor: palettes.dark.surface },
 });

@@ -10,12 +10,13 @@ const RETRY_DELAY_MS = 10_000;
 const EMPTY_POSTER = 'data:image/svg+xml,<svg xmlns="http://www.w3.org/2000/svg"/>';
 
 const video = Object.assign(document.createElement('video'), {
-  autoplay: true,
   muted: true,
   playsInline: true,
   crossOrigin: 'anonymous',
   poster: EMPTY_POSTER,
 });
+// `play` rejects when the source closes first. Any other refusal shows as missing frames.
+video.addEventListener('canplay', () => void Promise.allSettled([video.play()]));
 document.getElementById('root')?.append(video);
 
 let reportedStatus: PlaybackStatus | undefined;
