@@ -5,13 +5,13 @@ import type { FileStore } from '@/adapters/inspection';
 import { useAdapters } from '@/contexts/AdaptersContext';
 import { useDistrict, usePermission, useProfile, useSession } from '@/contexts/SessionContext';
 import { AcceptedOrders, type StoredOrder } from '@/services/acceptedOrders';
-import { isLiveStore } from '@/services/connection';
 import { createQueueTransport, fetchAcceptedOrders } from '@/services/orderApi';
 import type { QueueEntry } from '@/services/queueEntries';
 import { UploadQueue } from '@/services/uploadQueue';
 import { useStore } from '@/utils/store';
 
 const FLUSH_INTERVAL_MS = 15 * SECOND_MS;
+const MAX_REFETCH_DELAY_MS = 3 * SECOND_MS;
 
 /** What one user keeps on this phone in order to work without a connection. */
 interface FieldWork {
@@ -65,6 +65,12 @@ export function useFieldWorkSync(): void {
     queryKey: [useDistrict().id, 'workOrder', 'accepted', canPerform],
     async queryFn({ signal }) {
       await acceptedOrders.loadOrders();
+      // Every reconnect and refresh runs this query, and so flushes. While it waits, stream messages are
+      // held back, so a backlog of check-ins causes one refetch of the orders rather than one each.
+      await Promise.race([
+        Promise.allSettled([queue.flushEntries()]),
+        new Promise((resolve) => setTimeout(resolve, MAX_REFETCH_DELAY_MS)),
+      ]);
       await acceptedOrders.replaceOrders(canPerform ? await fetchAcceptedOrders(signal) : []);
       return null;
     },
@@ -82,11 +88,9 @@ export function useFieldWorkSync(): void {
     );
     requestFlush(queue);
     const timer = setInterval(() => requestFlush(queue), FLUSH_INTERVAL_MS);
-    const unsubscribe = isLiveStore.subscribe(() => isLiveStore.getValue() && requestFlush(queue));
     return () => {
       queue.setTransport(null);
       clearInterval(timer);
-      unsubscribe();
     };
   }, [queue, acceptedOrders, fileStore, token]);
 }

@@ -31,7 +31,7 @@ import { generateId } from '@/utils/ids';
 
 const DEFAULT_DUE_TIME = '17:00';
 
-/** The API also takes a past `dueAt`, for imports; in this form it can only be a slip. */
+/** The API accepts a past `dueAt`; in this form it is an input error. */
 const formSchema = orderCreateSchema.extend({
   note: noteSchema,
   dueAt: orderCreateSchema.shape.dueAt.refine(

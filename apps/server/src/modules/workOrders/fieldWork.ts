@@ -86,15 +86,11 @@ export function addTrackPoints(
 ): Promise<TrackBatchResult> {
   return runTransaction(async (tx) => {
     const order = await lockStartedOrder(tx, actor, { districtId, id: workOrderId });
-    const receivedAt = toIsoString(clock.now());
     const rows = points
       .map(({ at, ...point }) => ({ ...point, workOrderId, recordedAt: toIsoString(at) }))
       // A phone that lost the response to Submit keeps recording. A refusal would block its queue.
       .filter(({ recordedAt }) => !order.submittedAt || recordedAt <= order.submittedAt);
-    const acceptedCount = await repository.insertTrackPoints(
-      tx,
-      rows.map((row) => ({ ...row, receivedAt })),
-    );
+    const acceptedCount = await repository.insertTrackPoints(tx, rows, toIsoString(clock.now()));
 
     if (acceptedCount < rows.length) {
       const rowsById = new Map(rows.map((row) => [row.id, row]));

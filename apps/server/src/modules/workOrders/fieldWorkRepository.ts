@@ -46,10 +46,19 @@ export async function listCheckInPage(
 /** Skips the rows whose id exists, and returns the number inserted. */
 export async function insertTrackPoints(
   tx: Transaction,
-  rows: (typeof trackPoints.$inferInsert)[],
+  rows: Omit<TrackPointRow, 'at' | 'receivedAt'>[],
+  receivedAt: string,
 ): Promise<number> {
-  if (rows.length === 0) return 0;
-  return (await tx.insert(trackPoints).values(rows).onConflictDoNothing()).rowCount ?? 0;
+  // One JSON parameter: building a statement with 3,500 parameters takes longer than running it.
+  const { rowCount } = await tx.$client.query({
+    name: 'insert_track_points',
+    text: `INSERT INTO track_points (id, work_order_id, recorded_at, lat, lng, accuracy_m, received_at)
+      SELECT *, $2::timestamptz FROM json_to_recordset($1) AS points(
+        id uuid, "workOrderId" uuid, "recordedAt" timestamptz, lat float8, lng float8, "accuracyM" float8)
+      ON CONFLICT DO NOTHING`,
+    values: [JSON.stringify(rows), receivedAt],
+  });
+  return rowCount ?? 0;
 }
 
 export function listTrackPointsByIds(
