@@ -12,14 +12,14 @@ import { SeriesLabels } from './SeriesLabels';
 import { describeReadout, formatSeriesValues, type SeriesCardProps } from './seriesText';
 import { listDateTicks } from './timeTicks';
 
-/** More bars side by side are too thin to compare, so each station then gets its own row on a common scale. */
+/** More bars side by side are too thin to compare, so each station then gets its own row and scale. */
 const MAX_GROUPED_BARS = 62;
 
 export function DailyAverageCard({ seriesList, stationNames, metric, from, to }: SeriesCardProps): ReactNode {
   const today = toLocalDate(getServerTimeMs(), useDistrict().timeZone);
   const seriesColors = useSeriesColors();
   const [touchedIndex, setTouchedIndex] = useState<number>();
-  const { dates, ticks, groups, rows, axis } = useMemo(() => {
+  const { dates, ticks, groups, rows } = useMemo(() => {
     const dates = listDates(from, to);
     const groups = dates.map((date) =>
       seriesList.map(({ dailyAverages }, index) => ({
@@ -27,17 +27,15 @@ export function DailyAverageCard({ seriesList, stationNames, metric, from, to }:
         color: seriesColors[index],
       })),
     );
-    const rows =
+    const groupsByRow =
       dates.length * seriesList.length > MAX_GROUPED_BARS
         ? seriesList.map((_, index) => groups.map((group) => group.slice(index, index + 1)))
         : [groups];
-    return {
-      dates,
-      ticks: listDateTicks(dates),
-      groups,
-      rows,
-      axis: createBarAxis(groups, rows.length > 1 ? 3 : 4),
-    };
+    const rows = groupsByRow.map((rowGroups) => ({
+      groups: rowGroups,
+      axis: createBarAxis(rowGroups, groupsByRow.length > 1 ? 3 : 4),
+    }));
+    return { dates, ticks: listDateTicks(dates), groups, rows };
   }, [seriesList, seriesColors, from, to]);
 
   const selectedIndex =
@@ -56,7 +54,7 @@ export function DailyAverageCard({ seriesList, stationNames, metric, from, to }:
       >
         <SeriesLabels labels={values} variant="label" />
       </ChartHeader>
-      {rows.map((rowGroups, index) => (
+      {rows.map((row, index) => (
         <View key={index}>
           {hasRows && (
             <Text variant="caption" numberOfLines={1}>
@@ -65,8 +63,7 @@ export function DailyAverageCard({ seriesList, stationNames, metric, from, to }:
           )}
           <PeriodBarChart
             label={hasRows ? `Daily average chart, ${stationNames[index]}` : 'Daily average chart'}
-            groups={rowGroups}
-            axis={axis}
+            {...row}
             plotHeight={hasRows ? 48 : 88}
             ticks={index === rows.length - 1 ? ticks : []}
             valueText={describeReadout(cursorLabel, stationNames, values)}

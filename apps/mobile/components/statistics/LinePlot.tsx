@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { LineChart } from 'react-native-gifted-charts';
 import type { ChartAxis } from '@/utils/chartAxis';
 import { plotOnlyProps } from './ChartFrame';
-import { reduceSeries } from './linePoints';
+import { isJoinedToNext, listGapRanges, reduceSeries } from './linePoints';
 import { useSeriesColors } from './SeriesDot';
 
 /** Each column keeps two points, so the chart has about one per point of width. */
@@ -27,8 +27,6 @@ export const LinePlot = memo(function LinePlot({
   const seriesColors = useSeriesColors();
   const dataSets = seriesList.map((series, seriesIndex) => {
     const points = reduceSeries(series, interval, Math.ceil(width / COLUMN_WIDTH));
-    const isJoinedToNext = (index: number): boolean =>
-      points[index]?.runIndex === points[index + 1]?.runIndex;
     return {
       color: seriesColors[seriesIndex],
       dataPointsColor: seriesColors[seriesIndex],
@@ -36,13 +34,9 @@ export const LinePlot = memo(function LinePlot({
         x: fraction * width,
         value: value - axis.min,
         // A reading between two gaps has no line, so it gets a dot.
-        hideDataPoint: isJoinedToNext(index - 1) || isJoinedToNext(index),
+        hideDataPoint: isJoinedToNext(points, index - 1) || isJoinedToNext(points, index),
       })),
-      lineSegments: points
-        .slice(0, -1)
-        .flatMap((_, index) =>
-          isJoinedToNext(index) ? [] : { startIndex: index, endIndex: index + 1, color: 'transparent' },
-        ),
+      lineSegments: listGapRanges(points).map((range) => ({ ...range, color: 'transparent' })),
     };
   });
   // The chart does not redraw when its `dataSet` prop changes, so each line goes into the numbered props.

@@ -1,4 +1,4 @@
-import { formatDayTime, getDateRangeInterval, metricDefinitions } from '@headgate/domain';
+import { formatDayTime, getDateRangeInterval, metricDefinitions, SECOND_MS } from '@headgate/domain';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Card } from '@/components/ui/Card';
 import { useDistrict } from '@/contexts/SessionContext';
@@ -16,7 +16,7 @@ const PLOT_HEIGHT = 136;
 
 export function SeriesCard({ seriesList, stationNames, metric, from, to }: SeriesCardProps): ReactNode {
   const { timeZone } = useDistrict();
-  const [touchFraction, setTouchFraction] = useState(1);
+  const [touchFraction, setTouchFraction] = useState<number>();
   const { interval, ticks } = useMemo(
     () => ({
       interval: getDateRangeInterval(from, to, timeZone),
@@ -31,9 +31,11 @@ export function SeriesCard({ seriesList, stationNames, metric, from, to }: Serie
   }, [seriesList, metric]);
 
   const { label, unit } = metricDefinitions[metric];
+  const latestMs = Math.max(...seriesList.flatMap(({ timestamps }) => timestamps.slice(-1))) * SECOND_MS;
+  const cursorFraction = touchFraction ?? getFraction(latestMs, interval);
   const readout = getReadout(
     seriesList,
-    interval.startMs + touchFraction * (interval.endMs - interval.startMs),
+    interval.startMs + cursorFraction * (interval.endMs - interval.startMs),
   );
   const cursorLabel = formatDayTime(readout.atMs, getServerTimeMs(), timeZone);
   const values = formatSeriesValues(seriesList, readout.values);
@@ -58,7 +60,7 @@ export function SeriesCard({ seriesList, stationNames, metric, from, to }: Serie
         axis={axis}
         plotHeight={PLOT_HEIGHT}
         ticks={ticks}
-        cursorFraction={touchFraction}
+        cursorFraction={cursorFraction}
         markerFraction={getFraction(readout.atMs, interval)}
         valueText={describeReadout(cursorLabel, stationNames, values)}
         stepFraction={1 / 48}

@@ -54,7 +54,12 @@ export function VolumeChart({ usage, onOpenMonth }: VolumeChartProps): ReactNode
 
   return (
     <>
-      <ChartHeader title={title} unit={unit.label} cursorLabel={formatPeriod(bucket.period)}>
+      <ChartHeader
+        title={title}
+        unit={unit.label}
+        cursorLabel={formatPeriod(bucket.period)}
+        isStacked={reverseVolumeM3 > 0}
+      >
         <Quantity variant="label" value={volumeText} unit="m³" />
         <Text variant="caption" tone={note.tone}>
           {note.text}

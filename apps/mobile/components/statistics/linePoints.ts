@@ -1,4 +1,5 @@
 import { HOUR_MS, type Interval, MAX_READING_AGE_MS, SECOND_MS, type Series } from '@headgate/domain';
+import { groupBy } from '@/utils/collections';
 
 type SeriesPoints = Pick<Series, 'resolution' | 'timestamps' | 'values'>;
 
@@ -19,32 +20,49 @@ export function getFraction(atMs: number, { startMs, endMs }: Interval): number 
   return (atMs - startMs) / (endMs - startMs);
 }
 
-/** Keeps the lowest and highest point of each of `columnCount` columns, and both ends of each run. */
+/**
+ * Keeps the lowest and highest point of each of `columnCount` columns, and both ends of each run that spans
+ * several columns: at most four points per column, however many gaps the series has.
+ */
 export function reduceSeries(series: SeriesPoints, interval: Interval, columnCount: number): LinePoint[] {
   const maxStepSeconds = getMaxStepSeconds(series);
-  const extremesByColumn = new Map<number, [lowest: LinePoint, highest: LinePoint]>();
   let runIndex = 0;
-  const points = series.timestamps.map((timestamp, index) => {
+  const points = series.timestamps.map((timestamp, index): LinePoint => {
     if (timestamp - (series.timestamps[index - 1] ?? timestamp) > maxStepSeconds) runIndex += 1;
-    const point = {
+    return {
       fraction: getFraction(timestamp * SECOND_MS, interval),
       value: series.values[index] ?? 0,
       runIndex,
     };
-    const columnIndex = Math.floor(point.fraction * columnCount);
-    const extremes = extremesByColumn.get(columnIndex);
-    if (!extremes) extremesByColumn.set(columnIndex, [point, point]);
-    else if (point.value < extremes[0].value) extremes[0] = point;
-    else if (point.value > extremes[1].value) extremes[1] = point;
-    return point;
   });
-  const extremePoints = new Set([...extremesByColumn.values()].flat());
-  return points.filter(
-    (point, index) =>
-      extremePoints.has(point) ||
-      points[index - 1]?.runIndex !== point.runIndex ||
-      points[index + 1]?.runIndex !== point.runIndex,
-  );
+  const getColumnIndex = ({ fraction }: LinePoint): number => Math.floor(fraction * columnCount);
+
+  const retainedPoints = new Set<LinePoint>();
+  for (const column of groupBy(points, getColumnIndex).values()) {
+    retainedPoints.add(column.reduce((lowest, point) => (point.value < lowest.value ? point : lowest)));
+    retainedPoints.add(column.reduce((highest, point) => (point.value > highest.value ? point : highest)));
+  }
+  for (const run of groupBy(points, (point) => point.runIndex).values()) {
+    const [first, last] = [run[0], run.at(-1)];
+    if (first && last && getColumnIndex(first) < getColumnIndex(last)) retainedPoints.add(first).add(last);
+  }
+  return points.filter((point) => retainedPoints.has(point));
+}
+
+export function isJoinedToNext(points: readonly LinePoint[], index: number): boolean {
+  return points[index]?.runIndex === points[index + 1]?.runIndex;
+}
+
+/** Returns the index ranges of `points` within which no line is drawn. */
+export function listGapRanges(points: readonly LinePoint[]): { startIndex: number; endIndex: number }[] {
+  const ranges: ReturnType<typeof listGapRanges> = [];
+  for (let index = 0; index < points.length - 1; index++) {
+    if (isJoinedToNext(points, index)) continue;
+    const previous = ranges.at(-1);
+    if (previous?.endIndex === index) previous.endIndex += 1;
+    else ranges.push({ startIndex: index, endIndex: index + 1 });
+  }
+  return ranges;
 }
 
 /** `timestamps` is ascending. Returns -1 if it is empty. */

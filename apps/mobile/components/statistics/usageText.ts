@@ -14,10 +14,10 @@ export function formatMoney(amount: string | null | undefined): string {
   return formatNumber(amount ? Number(amount) : null);
 }
 
-/** Formats `2027`, `June 2027` or `Fri 18 June`. */
+/** Formats `2027`, `June 2027` or `Fri 18 Jun`. */
 export function formatPeriod(period: string): string {
   if (isYearPeriod(period)) return period;
-  return formatLocalDate(period, period.length === 7 ? 'MMMM yyyy' : 'EEE d MMMM');
+  return formatLocalDate(period, period.length === 7 ? 'MMMM yyyy' : 'EEE d MMM');
 }
 
 /** Formats a volume with every stored decimal that is not zero. */

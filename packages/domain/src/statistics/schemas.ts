@@ -92,7 +92,7 @@ export const usageSchema = z.object({
   totalFee: z.string(),
   /** `totalFee` minus the sum of the stations' fees. */
   roundingAdjustment: z.string(),
-  /** Month of the first flow reading of any listed or archived station. */
+  /** Month of the earliest flow reading, whatever `period` is. */
   firstMonth: z.string().nullable(),
   stations: z.array(stationUsageSchema),
   /** The billable stations together; with `stationId`, that station even if it is not billable. */
