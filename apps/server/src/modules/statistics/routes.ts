@@ -11,6 +11,8 @@ export const statisticsModule: ServerModule = {
       '/districts/:districtId/statistics',
       {
         config: { access: 'district:read' },
+        // On digits, gzip's default level takes longer than the query and saves only a few percent.
+        compress: { zlibOptions: { level: 3, chunkSize: 64 * 1024 } },
         schema: {
           params: districtParamsSchema,
           querystring: statisticsQuerySchema,
