@@ -177,22 +177,31 @@ test('a tap opens its event once at cold start, and after sign-in if the session
   await expect(phone.getText('Live')).toBeVisible();
 });
 
-test('a plan’s event links to its gate and its plan', async ({ phone, district, gate }) => {
+test('an event links to its plan, gate and camera', async ({ server, phone, district, gate }) => {
+  await district.admin.post(`${district.path}/cameras`, {
+    stationId: gate.stationId,
+    name: 'Weir camera',
+    streamUrl: `${server.url}/missing.m3u8`,
+    ptz: false,
+  });
   await district.lead.post(`${district.path}/dispatch-plans`, {
     gateId: gate.id,
     targetPct: 40,
     startAt: getTestInstant('09:00'),
     endAt: getTestInstant('11:00'),
   });
-  await expect.poll(district.listEvents).toHaveLength(1);
+  await expect.poll(() => district.listEvents('gateOperated')).toHaveLength(1);
   await phone.signIn(district.lead.user);
   await phone.openTab('Events');
   await phone.pressButton(/^Gate operated.*Not acknowledged/);
-  await phone.pressButton('Dispatch plan');
+  await phone.pressButton('Open the dispatch plan');
   await expect(phone.getText('Running')).toBeVisible();
   await phone.pressButton('Back');
   await phone.pressButton(/^East Lateral Gate/);
   await expect(phone.getButton('Set opening %')).toBeVisible();
+  await phone.pressButton('Back');
+  await phone.pressButton(/^Weir camera/);
+  await expect(phone.getText('Camera offline')).toBeVisible();
 });
 
 test('without permission nothing is shown, until the banner turns notifications on', async ({
