@@ -139,6 +139,7 @@ test('an invalid filter is refused', async ({ district, lead }) => {
     'from=2027-07-02&to=2027-07-01',
     'from=2027-02-30',
     'type=flood',
+    'type=offline&onlyOutstanding=true',
     'limit=201',
     'cursor=x',
   ]) {

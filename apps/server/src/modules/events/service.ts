@@ -8,7 +8,7 @@ import {
 } from '@headgate/domain';
 import type { Actor, ServerContext } from '../../context';
 import type { Transaction } from '../../db/client';
-import { createFieldError, requireFound } from '../../errors';
+import { ApiError, createFieldError, requireFound } from '../../errors';
 import type { DistrictResourceKey } from '../../plugins/authorization';
 import { getDistrictRow } from '../districts/repository';
 import * as repository from './repository';
@@ -60,7 +60,11 @@ export async function listEvents(
   districtId: string,
   query: EventQuery,
 ): Promise<Page<DistrictEvent>> {
-  const { from, to } = query;
+  const { from, to, type, stationId, onlyOutstanding } = query;
+  // No index serves this combination, so its cost would grow with the history.
+  if (onlyOutstanding && (type || stationId)) {
+    throw new ApiError('VALIDATION_FAILED', 'onlyOutstanding cannot be combined with type or stationId');
+  }
   if (from && to && from > to) throw createFieldError('to', 'The end date is before the start date');
   const { timeZone } = await getDistrictRow(db, districtId);
   return repository.listEventPage(db, districtId, query, {
