@@ -70,11 +70,13 @@ test('any concurrent mix of stream, relay and catch-up gives one notification pe
   await fc.assert(property, { seed: 4, numRuns: 100 });
 });
 
-test('a backlog shows the newest alarms and one summary, and every event gets a receipt', async () => {
+test('a backlog shows the newest alarms and a summary per district, and sends every receipt', async () => {
+  addEvent('gateOperated').districtId = 'other';
   [...Array(10).fill('offline'), ...Array(20).fill('gateOperated')].forEach((type) => addEvent(type));
   await deliverMissedEvents(gateway, 'user');
   expect(presented[0]).toMatchObject({ title: '26 more events', target: { districtId: 'district' } });
-  expect(listPresentedIds().slice(1)).toEqual(['event6', 'event7', 'event8', 'event9']);
+  expect(presented[1]).toMatchObject({ title: '1 more event', target: { districtId: 'other' } });
+  expect(listPresentedIds().slice(2)).toEqual(['event7', 'event8', 'event9', 'event10']);
   expect(sendReceipts).toHaveBeenLastCalledWith(events.map(({ id }) => id));
 });
 

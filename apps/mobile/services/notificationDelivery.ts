@@ -10,6 +10,7 @@ import {
 } from '@headgate/domain';
 import type { Adapters } from '@/adapters';
 import type { PushGateway } from '@/adapters/push';
+import { groupBy } from '@/utils/collections';
 import { getApiHeaders, setApiSession } from './apiClient';
 import { fetchMissedEvents, sendReceipts } from './notificationApi';
 import { updateNotificationLog } from './notificationLog';
@@ -17,7 +18,7 @@ import { hasRelayStore } from './pushState';
 import { getServerTimeMs } from './serverClock';
 import { loadSession } from './sessionStorage';
 
-/** Beyond this many at once, the last notification stands for all remaining events. */
+/** Beyond this many at once, a summary per district counts the remaining events. */
 const MAX_BATCH_NOTIFICATION_COUNT = 5;
 /** Successive catch-ups overlap by this much, which covers late commits and the relay's retries. */
 const CATCH_UP_OVERLAP_MS = HOUR_MS;
@@ -28,17 +29,18 @@ function buildBatchContents(events: readonly DistrictEvent[]): NotificationConte
     ...events.filter(({ type }) => isAlarmType(type)),
     ...events.filter(({ type }) => !isAlarmType(type)),
   ].map(buildNotificationContent);
-  const individualCount = MAX_BATCH_NOTIFICATION_COUNT - 1;
-  const [firstRemaining, ...otherRemaining] = contents.slice(individualCount);
-  if (!firstRemaining || otherRemaining.length === 0) return contents.reverse();
-  const summary: NotificationContent = {
-    id: `summary:${firstRemaining.id}`,
-    title: formatCount(otherRemaining.length + 1, 'more event'),
-    body: 'Open Events to see what else happened.',
-    channelId: firstRemaining.channelId,
-    target: { districtId: firstRemaining.target.districtId },
-  };
-  return [summary, ...contents.slice(0, individualCount).reverse()];
+  if (contents.length <= MAX_BATCH_NOTIFICATION_COUNT) return contents.reverse();
+  const remaining = contents.splice(MAX_BATCH_NOTIFICATION_COUNT - 1);
+  const summaries = [...groupBy(remaining, ({ target }) => target.districtId)].map(
+    ([districtId, group]): NotificationContent => ({
+      id: `summary:${group[0]?.id}`,
+      title: formatCount(group.length, 'more event'),
+      body: 'Open Events to see what else happened.',
+      channelId: group.some(({ channelId }) => channelId === 'alarms') ? 'alarms' : 'operations',
+      target: { districtId },
+    }),
+  );
+  return [...summaries, ...contents.reverse()];
 }
 
 /** Raises notifications for those of `events` that this phone has not handled yet. */

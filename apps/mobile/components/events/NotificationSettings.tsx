@@ -47,7 +47,7 @@ export function NotificationSettings(): ReactNode {
           </ListCard>
         )}
       </QueryView>
-      {hasRelay === false && (
+      {!hasRelay && (
         <Text variant="caption" style={styles.note}>
           Notifications arrive at once while the app is open; otherwise only when the phone checks, 15 minutes
           or more apart.

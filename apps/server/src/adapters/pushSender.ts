@@ -32,7 +32,7 @@ export interface PushSender {
 const relayResponseSchema = z.object({
   counts: z.number().optional(),
   logs: z
-    .array(z.object({ notif_id: z.string().default(''), type: z.string(), error: z.string().default('') }))
+    .array(z.object({ notif_id: z.string(), type: z.string(), error: z.string().default('') }))
     .nullish(),
 });
 
