@@ -128,8 +128,8 @@ test('a round without signal, with a photo and a restart halfway, arrives once a
     if (body) sentItems.push(...(body.points ?? [body]));
   });
   phone.setConnected(true);
-  await phone.pressButton(/^Offline, data from/);
-  await expect(phone.getText(/^Checked in 09:0\d · 0\sm$/)).toHaveCount(2);
+  // The app finds the connection by itself, after a backoff of up to 15 s.
+  await expect(phone.getText(/^Checked in 09:0\d · 0\sm$/)).toHaveCount(2, { timeout: 40_000 });
   await phone.pressButton('Submit');
   await expect(phone.getText(/^Submitted · today/)).toBeVisible();
 
