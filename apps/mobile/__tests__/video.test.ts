@@ -81,7 +81,7 @@ test.each([
   [false, 5000, 'advancing', 'loading'],
   [false, 16_000, 'advancing', 'failed'],
   [true, 0, 'advancing', 'live'],
-  [true, 2100, 'advancing', 'stalled'],
+  [true, 1600, 'advancing', 'stalled'],
   [true, 0, 'unchanged', 'unconfirmed'],
   [true, 0, 'ended', 'recording'],
   [true, 0, 'failed', 'failed'],

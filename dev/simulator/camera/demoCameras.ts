@@ -54,12 +54,14 @@ export async function startDemoCameras(
   isOffline: (stationName: string) => boolean,
 ): Promise<void> {
   const { db, config, shutdownSignal } = demo.context;
-  const isFirstStart = (await db.$count(cameras)) === 0;
+  const storedCameras = await db.select().from(cameras);
 
   async function startCamera(camera: DemoCamera, index: number): Promise<void> {
     const { name, stationName, scene, position } = camera;
-    const stationId = demo.stations.get(stationName)?.id;
-    if (!stationId) return;
+    const id = `00000000-0000-4000-8000-00000000070${index}`;
+    const storedCamera = storedCameras.find((row) => row.id === id);
+    const stationId = storedCamera?.stationId ?? demo.stations.get(stationName)?.id;
+    if (!stationId || storedCamera?.archivedAt) return;
     const { streamUrl, onvif, close } = await startSimulatedCamera({
       host,
       scene,
@@ -68,7 +70,6 @@ export async function startDemoCameras(
     });
     shutdownSignal.addEventListener('abort', () => void close());
 
-    const id = `00000000-0000-4000-8000-00000000070${index}`;
     const ptz = scene === STEERABLE_SCENE;
     const connection = {
       streamUrl,
@@ -81,7 +82,7 @@ export async function startDemoCameras(
       .insert(cameras)
       .values({ id, districtId: demo.id, stationId, name, ptz, probeFailureCount, ...connection })
       .onConflictDoUpdate({ target: cameras.id, set: connection });
-    if (isFirstStart) await seedSnapshots(demo, id, camera);
+    if (!storedCamera) await seedSnapshots(demo, id, camera);
   }
 
   await Promise.all(demoCameras.map(startCamera));

@@ -85,6 +85,8 @@ const videoStyles = StyleSheet.create({
     marginHorizontal: spacing.gutter,
     marginBottom: spacing.gap,
     borderRadius: radii.row,
+    borderWidth: 1,
+    borderColor: palettes.dark.border,
     overflow: 'hidden',
   },
   portrait: { flex: 1 },

@@ -10,7 +10,7 @@ import { radii, spacing } from '@headgate/theme';
 import { FlashList } from '@shopify/flash-list';
 import Images from 'lucide-react-native/icons/images';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MediaImage } from '@/components/ui/MediaImage';
 import { OfflineBar } from '@/components/ui/OfflineBar';
@@ -20,6 +20,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDistrict, usePermission } from '@/contexts/SessionContext';
+import { createStyleHook } from '@/contexts/ThemeContext';
 import { useSnapshots } from '@/hooks/useCameras';
 import { useNow } from '@/hooks/useNow';
 import { useScrollProps } from '@/hooks/useScrollProps';
@@ -27,8 +28,12 @@ import { GALLERY_COLUMN_COUNT, type GalleryRow, listGalleryRows } from './galler
 import { PictureLabel } from './PictureLabel';
 import { SnapshotViewer } from './SnapshotViewer';
 
+/** Thumbnails load only for rows that come into view, and not for those that a fling passes. */
+const VIEWABILITY_CONFIG = { minimumViewTime: 60, itemVisiblePercentThreshold: 0 };
+
 /** The camera's snapshots by day, below `notice`. It is the camera screen's scroll container. */
 export function SnapshotGallery({ camera, notice }: { camera: Camera; notice: ReactNode }): ReactNode {
+  const styles = useStyles();
   const { timeZone } = useDistrict();
   const canOperate = usePermission('camera:operate');
   const scrollProps = useScrollProps();
@@ -37,8 +42,9 @@ export function SnapshotGallery({ camera, notice }: { camera: Camera; notice: Re
   const { data: snapshots, error, hasNextPage, fetchNextPage } = query;
   const rows = useMemo(() => listGalleryRows(snapshots ?? [], timeZone), [snapshots, timeZone]);
   const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [viewedRowIndexes, setViewedRowIndexes] = useState(new Set<number | null>());
 
-  function renderRow(row: GalleryRow): ReactElement {
+  function renderRow(row: GalleryRow, rowIndex: number): ReactElement {
     return (
       <Column style={styles.row}>
         {row.date !== undefined && (
@@ -54,7 +60,11 @@ export function SnapshotGallery({ camera, notice }: { camera: Camera; notice: Re
                 style={styles.cell}
                 onPress={() => setSelectedId(id)}
               >
-                <MediaImage mediaId={imageRef} label={label} style={styles.thumbnail} />
+                {viewedRowIndexes.has(rowIndex) ? (
+                  <MediaImage mediaId={imageRef} label={label} style={styles.thumbnail} />
+                ) : (
+                  <View style={styles.thumbnail} />
+                )}
                 <PictureLabel text={formatTime(takenAt, timeZone)} />
               </Touchable>
             );
@@ -88,9 +98,12 @@ export function SnapshotGallery({ camera, notice }: { camera: Camera; notice: Re
         data={rows}
         keyExtractor={({ key }) => key}
         getItemType={({ date }) => (date ? 'firstOfDay' : 'other')}
-        renderItem={({ item }) => renderRow(item)}
-        // Every mounted thumbnail is a download, often over a poor connection.
-        drawDistance={60}
+        renderItem={({ item, index }) => renderRow(item, index)}
+        extraData={viewedRowIndexes}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setViewedRowIndexes((indexes) => new Set([...indexes, ...viewableItems.map(({ index }) => index)]))
+        }
         onEndReachedThreshold={2}
         onEndReached={() => hasNextPage && void fetchNextPage()}
         ListHeaderComponent={header}
@@ -115,10 +128,10 @@ export function SnapshotGallery({ camera, notice }: { camera: Camera; notice: Re
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook((colors) => ({
   header: { paddingBottom: 6 },
   title: { paddingTop: 8, paddingHorizontal: 6 },
   row: { paddingBottom: spacing.gap },
   cell: { flex: 1 },
-  thumbnail: { aspectRatio: 3 / 2, borderRadius: radii.notice },
-});
+  thumbnail: { aspectRatio: 3 / 2, borderRadius: radii.notice, backgroundColor: colors.surfaceRaised },
+}));

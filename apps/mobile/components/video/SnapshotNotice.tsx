@@ -1,5 +1,6 @@
 import { formatCount, formatTimeOnDay } from '@headgate/domain';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Notice } from '@/components/ui/Notice';
@@ -9,7 +10,6 @@ import { useDistrict } from '@/contexts/SessionContext';
 import { useNow } from '@/hooks/useNow';
 import type { SnapshotUploads } from '@/hooks/useSnapshotUploads';
 import { getErrorBody } from '@/services/requestError';
-import { StyleSheet } from 'react-native';
 
 /** Shows a running or failed upload; renders nothing once the server has every snapshot. */
 export function SnapshotNotice({ uploads }: { uploads: SnapshotUploads }): ReactNode {

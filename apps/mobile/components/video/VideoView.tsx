@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   // The margin hides the sliver of letterbox that rounding leaves.
   page: { flex: 1, margin: -1, backgroundColor: VIDEO_BACKGROUND, pointerEvents: 'none' },
   overlay: { position: 'absolute', inset: 0, backgroundColor: palettes.dark.scrim },
-  opaque: { backgroundColor: palettes.dark.surface },
+  opaque: { backgroundColor: VIDEO_BACKGROUND },
 });

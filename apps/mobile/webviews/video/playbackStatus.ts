@@ -1,6 +1,7 @@
 import type { PlaybackStatus } from './protocol';
 
-const STALL_TIMEOUT_MS = 2000;
+/** Allows for cameras that send one frame per second. */
+const STALL_TIMEOUT_MS = 1500;
 const FAILURE_TIMEOUT_MS = 15_000;
 
 export interface PlaybackState {

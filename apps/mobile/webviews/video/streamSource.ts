@@ -3,6 +3,7 @@ import type { PlaybackState } from './playbackStatus';
 
 const MANIFEST_TIMEOUT_MS = 4000;
 const MAX_EXTRA_LATENCY_SECONDS = 3;
+const BUFFER_FILL_MS = 3000;
 
 type PlaylistState = PlaybackState['playlistState'];
 
@@ -45,13 +46,19 @@ function openHlsSource(video: HTMLVideoElement, url: string): StreamSource {
 }
 
 function openNativeSource(video: HTMLVideoElement, url: string): StreamSource {
+  let firstDataMs: number | undefined;
   let initialEdge: number | undefined;
   video.src = url;
   return {
     getPlaylistState() {
       if (video.error) return 'failed';
       if (Number.isFinite(video.duration)) return 'ended';
-      const edge = video.seekable.length > 0 ? video.seekable.end(0) : undefined;
+      // The playlist is not exposed, but once the buffer has filled, only new segments extend it.
+      const { buffered } = video;
+      if (buffered.length === 0) return 'unchanged';
+      firstDataMs ??= performance.now();
+      if (performance.now() - firstDataMs < BUFFER_FILL_MS) return 'unchanged';
+      const edge = buffered.end(buffered.length - 1);
       initialEdge ??= edge;
       return edge === initialEdge ? 'unchanged' : 'advancing';
     },

@@ -47,7 +47,7 @@ export async function runOnvifOperation(
 
   await session.enqueue(async () => {
     const idleMs = context.clock.now() - session.lastUsedMs;
-    session.lastUsedMs += idleMs;
+    session.lastUsedMs = context.clock.now();
     if (
       session.connection?.encryptedOnvif !== encryptedOnvif ||
       session.connection.client.isClosed ||
