@@ -8,8 +8,8 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/__tests__/support/nativeMocks.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
-  // Many dependencies ship only ES modules or Flow source.
-  transformIgnorePatterns: [
-    '/node_modules/(@babel|@formatjs|@react-native/babel-preset|date-fns|zod|react|react-test-renderer|fast-check)/',
-  ],
+  // Adds the dependencies that ship only ES modules to those that the preset transforms.
+  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(@shopify/flash-list|gifted-charts-core|lucide-react-native|uuid|'),
+  ),
 };

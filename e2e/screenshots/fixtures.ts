@@ -1,8 +1,4 @@
-import { defaultScenarioNames } from '@headgate/dev/scenarios';
-import { prepareDemoData } from '@headgate/dev/seed/index';
-import { createDevServer, loadDevConfig } from '@headgate/dev/server';
-import { startSimulator } from '@headgate/dev/simulator/index';
-import { createTestDatabase } from '../../apps/server/test/database';
+import { startDemoServer } from '../../apps/server/test/demoServer';
 import { listAccessibilityViolations } from '../support/accessibility';
 import { test as baseTest, expect } from '../support/fixtures';
 
@@ -19,19 +15,10 @@ const variants = [
 /** `server` has the demo district with its simulator, as `npm run dev` does. */
 export const test = baseTest.extend({
   demoServer: [
-    async ({}, provide, { project }) => {
-      const database = await createTestDatabase();
-      const server = await createDevServer(
-        loadDevConfig({ DATABASE_URL: database.url, MEDIA_DIRECTORY: `${project.outputDir}/media` }),
-      );
-      const demo = await prepareDemoData(server.context);
-      const url = await server.app.listen({ host: '127.0.0.1', port: 0 });
-      const activeScenarios = new Set(defaultScenarioNames);
-      await startSimulator(demo, url, activeScenarios);
-      server.jobRunner.start();
-      await provide({ ...server, url, demo, activeScenarios });
-      await server.app.close();
-      await database.drop();
+    async ({}, provide) => {
+      const server = await startDemoServer();
+      await provide(server);
+      await server.stop();
     },
     { scope: 'worker', timeout: 200_000 },
   ],

@@ -34,10 +34,13 @@ export async function createPhone(page, previewUrl, serverUrl) {
     openTab: (name) => page.getByRole('tab', { name: new RegExp(`^${name}`) }).click(),
     launch: () => page.goto(`${previewUrl}/?server=${link.url}`),
     /** `user` is any object with `email`. */
-    async signIn(user, password = DEMO_PASSWORD) {
-      if (page.url() === 'about:blank') await phone.launch();
+    async enterCredentials(user, password = DEMO_PASSWORD) {
       await phone.getInput('E-mail').fill(user.email);
       await phone.getInput('Password').fill(password);
+    },
+    async signIn(user, password?) {
+      if (page.url() === 'about:blank') await phone.launch();
+      await phone.enterCredentials(user, password);
       await phone.pressButton('Sign in');
     },
     async signOut() {

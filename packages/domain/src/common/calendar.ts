@@ -28,8 +28,22 @@ export function toIsoString(instant: Instant): string {
   return new Date(instant).toISOString();
 }
 
+const offsetsByUtcDay = new Map<string, number>();
+
+function getMidnightOffsetMs(utcDay: number, timeZone: string): number {
+  const key = `${utcDay} ${timeZone}`;
+  const offsetMs = offsetsByUtcDay.get(key) ?? tzOffset(timeZone, new Date(utcDay * DAY_MS)) * MINUTE_MS;
+  offsetsByUtcDay.set(key, offsetMs);
+  return offsetMs;
+}
+
+/** `tzOffset` formats a date, which is slow in the phone's `Intl` polyfill; only a day with a transition needs it per instant. */
 function getOffsetMs(epochMs: number, timeZone: string): number {
-  return tzOffset(timeZone, new Date(epochMs)) * MINUTE_MS;
+  const utcDay = Math.floor(epochMs / DAY_MS);
+  const offsetMs = getMidnightOffsetMs(utcDay, timeZone);
+  return offsetMs === getMidnightOffsetMs(utcDay + 1, timeZone)
+    ? offsetMs
+    : tzOffset(timeZone, new Date(epochMs)) * MINUTE_MS;
 }
 
 export function toLocalDateTime(instant: Instant, timeZone: string): LocalDateTime {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { formatAge, formatDuration, formatNumber } from './format';
-import { createSearchMatcher, parseCoordinatePair, parseDecimal } from './input';
+import { compareByName, createSearchMatcher, parseCoordinatePair, parseDecimal } from './input';
 
 test.each([
   ['3,25', 3.25],
@@ -41,6 +41,16 @@ test('search ignores case, accents and word order', () => {
   expect(['Presa del Cañón', 'Canal 3'].filter(createSearchMatcher(' CANON presa'))).toEqual([
     'Presa del Cañón',
   ]);
+});
+
+test('names sort by their numbers, ignoring case and accents', () => {
+  const names = ['Écluse', 'mile 3', 'Mile 12', 'Zanja'];
+  expect(
+    names
+      .toReversed()
+      .map((name) => ({ name }))
+      .sort(compareByName),
+  ).toEqual(names.map((name) => ({ name })));
 });
 
 test('zero is a value, and an unknown value is a dash', () => {

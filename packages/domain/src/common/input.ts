@@ -48,9 +48,19 @@ export function createSearchMatcher(query: string): (text: string) => boolean {
   return (text) => words.every((word) => normalizeSearchText(text).includes(word));
 }
 
-const nameCollator = new Intl.Collator('en', { numeric: true });
+const sortKeys = new WeakMap<object, string>();
 
-/** Orders by name, with `Mile 3` before `Mile 12`. */
+/** `Intl.Collator` calls into the platform for every comparison on Hermes, and lists are sorted on each live update. */
+function getSortKey(item: { name: string }): string {
+  const key =
+    sortKeys.get(item) ??
+    normalizeSearchText(item.name).replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+  sortKeys.set(item, key);
+  return key;
+}
+
+/** Orders by name, ignoring case and accents, with `Mile 3` before `Mile 12`. */
 export function compareByName(first: { name: string }, second: { name: string }): number {
-  return nameCollator.compare(first.name, second.name);
+  const [firstKey, secondKey] = [getSortKey(first), getSortKey(second)];
+  return Number(firstKey > secondKey) - Number(firstKey < secondKey);
 }
