@@ -27,7 +27,7 @@ async function sendCurlRequest(command) {
 }
 
 test('the production build goes from an empty database to a lead operating a gate', async ({
-  streamUrl,
+  simulatedCamera: { streamUrl },
   server,
   adminConsole,
   phone,

@@ -73,7 +73,7 @@ demoTest.extend(fixtures)(
 
 emptyDatabaseTest.extend(fixtures)(
   'console from an empty database',
-  async ({ streamUrl, adminConsole, capturePage, captureDialog }) => {
+  async ({ simulatedCamera: { streamUrl, onvif }, adminConsole, capturePage, captureDialog }) => {
     const { page } = adminConsole;
     await adminConsole.signIn();
     await expect(adminConsole.getText('Welcome to Headgate')).toBeVisible();
@@ -105,7 +105,7 @@ emptyDatabaseTest.extend(fixtures)(
     await captureDialog('controller');
     await adminConsole.pressButton('Add camera');
     await adminConsole.toggleSwitch('Pan, tilt and zoom');
-    await adminConsole.fillForm({ Name: LONG_NAME, 'Stream URL': streamUrl, 'ONVIF URL': streamUrl });
+    await adminConsole.fillForm({ Name: LONG_NAME, 'Stream URL': streamUrl, 'ONVIF URL': onvif.url });
     await capturePage('camera-form');
     await adminConsole.completeDialog('Save camera');
     await adminConsole.pressLink('Cameras');

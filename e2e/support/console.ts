@@ -1,6 +1,5 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { DEMO_PASSWORD, demoAccounts } from '@headgate/dev/accounts';
+import { startSimulatedCamera } from '@headgate/dev/simulator/camera/server';
 import { expect } from '@playwright/test';
 
 export const DESKTOP_VIEWPORT = { width: 1366, height: 820 };
@@ -85,11 +84,9 @@ export const consoleFixtures = {
     await provide(createAdminConsole(page, server.url));
     expect(problems.filter((text) => !text.startsWith('Failed to load resource'))).toEqual([]);
   },
-  /** A playlist on loopback, because the server probes every stored stream URL. */
-  streamUrl: async ({}, provide) => {
-    const server = createServer((_request, response) => response.end('#EXTM3U\n'));
-    await once(server.listen(0, '127.0.0.1'), 'listening');
-    await provide(`http://127.0.0.1:${server.address().port}/weir/index.m3u8`);
-    server.close();
+  simulatedCamera: async ({}, provide) => {
+    const camera = await startSimulatedCamera({});
+    await provide(camera);
+    await camera.close();
   },
 };

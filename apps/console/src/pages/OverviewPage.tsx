@@ -26,24 +26,29 @@ export function OverviewPage(): ReactNode {
       ({ active, role, districtIds }) => active && role !== 'admin' && districtIds.includes(district.id),
     );
     const setupState = { ...inventory, district, members };
+    const isComplete = isSetupComplete(setupState);
+    const feeRateCard = <FeeRateCard district={district} />;
     const hasStations = inventory.stations.length > 0;
     return (
       <>
         {hasStations && <DistrictSummary {...inventory} />}
         <SimpleGrid cols={{ base: 1, lg: 2 }} spacing="sm">
-          {isSetupComplete(setupState) ? (
-            <ConnectionCard {...inventory} />
+          {isComplete ? (
+            <Stack gap="sm">
+              <ConnectionCard {...inventory} />
+              {feeRateCard}
+            </Stack>
           ) : (
             <SetupChecklist {...setupState} />
           )}
-          <Stack gap="sm">
+          <Stack gap="sm" mih={{ lg: 560 }}>
             {hasStations && (
               <StationMap
                 stations={inventory.stations}
                 onSelect={(station) => navigate(getStationPath(station))}
               />
             )}
-            <FeeRateCard district={district} />
+            {!isComplete && feeRateCard}
           </Stack>
         </SimpleGrid>
       </>

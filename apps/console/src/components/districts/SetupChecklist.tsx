@@ -1,4 +1,4 @@
-import { type District, formatCount, type User } from '@headgate/domain';
+import { type District, formatCount, formatNumber, type User } from '@headgate/domain';
 import { Button, Progress } from '@mantine/core';
 import { Activity, Building2, Check, KeyRound, type LucideIcon, UserRound, Video, Waves } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
@@ -43,7 +43,7 @@ function listSteps({ district, stations, gates, cameras, members }: SetupState):
   const describeCount = (count: number, noun: string): string | false =>
     count > 0 && formatCount(count, noun);
   const describeShare = (count: number): string | false =>
-    count > 0 && `${count} of ${formatCount(stations.length, 'station')}`;
+    count > 0 && `${formatNumber(count, 0)} of ${formatCount(stations.length, 'station')}`;
   return [
     {
       title: 'Create the district',
@@ -106,12 +106,12 @@ function listSteps({ district, stations, gates, cameras, members }: SetupState):
   ];
 }
 
-function isStepRequired({ result, isOptional }: SetupStep): boolean {
+function isStepOutstanding({ result, isOptional }: SetupStep): boolean {
   return !result && !isOptional;
 }
 
 export function isSetupComplete(state: SetupState): boolean {
-  return !listSteps(state).some(isStepRequired);
+  return !listSteps(state).some(isStepOutstanding);
 }
 
 export function SetupChecklist(state: SetupState): ReactNode {
@@ -119,7 +119,7 @@ export function SetupChecklist(state: SetupState): ReactNode {
   const { openDialog } = useDialogs();
   const steps = listSteps(state);
   const doneCount = steps.filter(({ result }) => result).length;
-  const nextIndex = steps.findIndex(isStepRequired);
+  const nextIndex = steps.findIndex(isStepOutstanding);
   return (
     <Card title="Set-up" accessory={<Badge label={`${doneCount} of ${steps.length} done`} tone="primary" />}>
       <Progress

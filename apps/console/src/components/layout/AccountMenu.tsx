@@ -20,7 +20,7 @@ export function AccountMenu(): ReactNode {
   const { openDialog } = useDialogs();
   const buttonRef = useRef<HTMLButtonElement>(null);
   return (
-    <Menu position="top-start" width={220}>
+    <Menu position="top-start" preventPositionChangeWhenVisible={false} width={220}>
       <Menu.Target>
         <UnstyledButton ref={buttonRef} aria-label={`Account: ${displayName}`} className={classes.menuButton}>
           <Avatar name={displayName} />

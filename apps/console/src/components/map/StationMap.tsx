@@ -1,4 +1,4 @@
-import type { Coordinates, Station } from '@headgate/domain';
+import { type Coordinates, type Station, stationStatuses } from '@headgate/domain';
 import { ActionIcon, Stack } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import * as L from 'leaflet';
@@ -73,7 +73,11 @@ export function StationMap({ stations, pin, onPick, onSelect }: StationMapProps)
 
   useEffect(() => {
     if (!mapRef.current) return undefined;
-    const markers = stations?.map((station) => createStationMarker(station, () => selectStation(station)));
+    // The most severe status is drawn last, on top.
+    const markers = stationStatuses
+      .toReversed()
+      .flatMap((status) => stations?.filter((station) => station.status === status) ?? [])
+      .map((station) => createStationMarker(station, () => selectStation(station)));
     const layer = L.layerGroup(markers).addTo(mapRef.current);
     return () => void layer.remove();
   }, [stations]);

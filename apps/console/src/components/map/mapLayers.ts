@@ -31,8 +31,8 @@ export function createStationMarker(station: Station, onClick: () => void): L.La
     textContent: `${station.name} · ${label}`,
   });
   const style = {
-    radius: 8,
-    weight: 3,
+    radius: 7,
+    weight: 1.5,
     color: 'var(--surface)',
     fillColor: getToneStyle(tone).color,
     fillOpacity: 1,

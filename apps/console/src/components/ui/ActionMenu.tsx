@@ -1,6 +1,6 @@
 import { ActionIcon, Menu } from '@mantine/core';
 import { Ellipsis, type LucideIcon } from 'lucide-react';
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useDialogs } from '@/contexts/DialogContext';
 
 export interface MenuAction {
@@ -13,13 +13,29 @@ export interface MenuAction {
 export function ActionMenu({ name, actions }: { name: string; actions: MenuAction[] }): ReactNode {
   const { openDialog } = useDialogs();
   const buttonRef = useRef<HTMLButtonElement>(null);
+  // Mounting a `Menu` in every row slows each sort and search keystroke, so it waits for the first click.
+  const [isMenuMounted, setIsMenuMounted] = useState(false);
+  const button = (
+    <ActionIcon
+      ref={buttonRef}
+      aria-label={`Actions for ${name}`}
+      aria-haspopup="menu"
+      onClick={() => setIsMenuMounted(true)}
+    >
+      <Ellipsis size={18} />
+    </ActionIcon>
+  );
+  if (!isMenuMounted) return button;
+
   return (
-    <Menu position="bottom-end" width={220}>
-      <Menu.Target>
-        <ActionIcon ref={buttonRef} aria-label={`Actions for ${name}`}>
-          <Ellipsis size={18} />
-        </ActionIcon>
-      </Menu.Target>
+    <Menu
+      defaultOpened
+      position="bottom-end"
+      width={220}
+      returnFocus={false}
+      onClose={() => buttonRef.current?.focus()}
+    >
+      <Menu.Target>{button}</Menu.Target>
       <Menu.Dropdown>
         {actions.map(({ label, icon: Icon, dialog, isDestructive }) => (
           <Menu.Item

@@ -125,6 +125,6 @@
     background: var(--surface);
   }
   &::after {
-    background: var(--surfaceRaised);
+    background: var(--progressBackground);
   }
 }

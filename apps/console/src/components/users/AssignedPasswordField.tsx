@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { PasswordField } from '@/components/form/PasswordField';
 import type { FieldProps } from '@/components/form/useFieldProps';
+import { CopyButton } from '@/components/ui/CopyButton';
 
 /** Omits look-alike characters. Its length, 32, divides 256, so every character is equally likely. */
 const PASSWORD_ALPHABET = 'abcdefghijkmnpqrstuvwxyz23456789';
@@ -21,7 +22,7 @@ function generatePassword(): string {
 export function AssignedPasswordField<Values extends FieldValues, Output>(
   props: FieldProps<Values, Output>,
 ): ReactNode {
-  const { onChange } = useController(props).field;
+  const { value, onChange } = useController(props).field;
   const [isVisible, setIsVisible] = useState(false);
 
   function fillGeneratedPassword(): void {
@@ -32,7 +33,8 @@ export function AssignedPasswordField<Values extends FieldValues, Output>(
   return (
     <PasswordField
       {...props}
-      description={`At least ${MIN_PASSWORD_LENGTH} characters. No e-mail is sent, so pass it on yourself. They can change it in the app.`}
+      placeholder={`At least ${MIN_PASSWORD_LENGTH} characters`}
+      description="No e-mail is sent, so pass it on yourself. They can change it in the app."
       visible={isVisible}
       onVisibilityChange={setIsVisible}
       inputContainer={(input) => (
@@ -41,6 +43,7 @@ export function AssignedPasswordField<Values extends FieldValues, Output>(
           <Button variant="secondary" onClick={fillGeneratedPassword}>
             Generate
           </Button>
+          {value !== '' && <CopyButton label="Password" text={value} />}
         </Group>
       )}
     />
