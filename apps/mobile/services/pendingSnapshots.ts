@@ -1,7 +1,7 @@
 import type { Snapshot } from '@headgate/domain';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Adapters } from '@/adapters';
 import { uploadImage } from './mediaApi';
+import { StoredCollection } from './storedCollection';
 
 // A captured frame stays on the phone until the server has it: the JPEG in the file store, and a JSON record
 // under `headgate.pendingSnapshot.v1:<takenBy>:<cameraId>:<id>`.
@@ -9,8 +9,8 @@ import { uploadImage } from './mediaApi';
 export type PendingSnapshot = Pick<Snapshot, 'id' | 'cameraId' | 'takenAt' | 'takenBy'>;
 type SnapshotScope = Pick<Snapshot, 'cameraId' | 'takenBy'>;
 
-function getStorageKey({ takenBy, cameraId }: SnapshotScope, id: string): string {
-  return `headgate.pendingSnapshot.v1:${takenBy}:${cameraId}:${id}`;
+function openCollection({ takenBy, cameraId }: SnapshotScope): StoredCollection<PendingSnapshot> {
+  return new StoredCollection(`headgate.pendingSnapshot.v1:${takenBy}:${cameraId}:`);
 }
 
 function getFileName({ id }: PendingSnapshot): string {
@@ -25,23 +25,20 @@ export async function storePendingSnapshot(
   const fileName = getFileName(snapshot);
   if (!(await fileStore.findFileUri(fileName)))
     await fileStore.saveFile(fileName, createTemporaryFile(fileName, dataUrl));
-  await AsyncStorage.setItem(getStorageKey(snapshot, snapshot.id), JSON.stringify(snapshot));
+  await openCollection(snapshot).updateItems(() => ({ savedItems: [snapshot] }));
 }
 
 /** Oldest first. */
 export async function listPendingSnapshots(scope: SnapshotScope): Promise<PendingSnapshot[]> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(getStorageKey(scope, '')));
-  const records = await Promise.all(keys.map((key) => AsyncStorage.getItem(key)));
-  return records
-    .flatMap((json) => (json ? [JSON.parse(json) as PendingSnapshot] : []))
-    .sort((first, second) => Date.parse(first.takenAt) - Date.parse(second.takenAt));
+  const snapshots = await openCollection(scope).loadItems();
+  return [...snapshots].sort((first, second) => Date.parse(first.takenAt) - Date.parse(second.takenAt));
 }
 
 export async function deletePendingSnapshot(
   { fileStore }: Adapters,
   snapshot: PendingSnapshot,
 ): Promise<void> {
-  await AsyncStorage.removeItem(getStorageKey(snapshot, snapshot.id));
+  await openCollection(snapshot).updateItems(() => ({ deletedItems: [snapshot] }));
   await fileStore.deleteFile(getFileName(snapshot));
 }
 

@@ -45,8 +45,9 @@ export function CameraControls({
       onPress={player.captureFrame}
     />
   );
+  const isBrief = uploads.isUploading && errorMessage === undefined;
   const notices = (
-    <Column gap={4} style={isLandscape ? styles.landscapeNotices : uploads.isUploading && styles.floating}>
+    <Column gap={4} style={isLandscape ? styles.landscapeNotices : isBrief && styles.floating}>
       <View style={styles.noticeBackground}>
         {ptz && errorMessage !== undefined && <Notice tone="warning" message={errorMessage} />}
       </View>

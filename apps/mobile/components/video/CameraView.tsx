@@ -65,9 +65,9 @@ export function CameraView({ camera }: { camera: Camera }): ReactNode {
         </View>
         {!isFullScreen && <SnapshotGallery camera={camera} notice={<SnapshotNotice uploads={uploads} />} />}
         {isFullScreen && isVisible && canOperate && (
-          // Rotating replaces the controls under the user's thumb, which must stop the camera.
+          // The key stops the camera when a control that may be held is replaced or removed.
           <CameraControls
-            key={layout}
+            key={`${layout}:${camera.ptz}`}
             camera={camera}
             player={player}
             uploads={uploads}

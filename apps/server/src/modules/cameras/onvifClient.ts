@@ -5,7 +5,7 @@ import { type OnvifSettings, type PtzVelocity, SECOND_MS } from '@headgate/domai
 import { Cam } from 'onvif';
 import { ApiError, describeError } from '../../errors';
 
-/** In whole seconds, because some cameras reject a fractional duration. */
+/** Longer than the client's repeat interval, so that a held joystick moves the camera without pauses. */
 const MOVE_TIMEOUT_MS = SECOND_MS;
 const MAX_RESPONSE_BYTES = 512 * 1024;
 const MAX_CAUSE_LENGTH = 200;
