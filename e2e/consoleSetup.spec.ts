@@ -39,6 +39,8 @@ test('the production build goes from an empty database to a lead operating a gat
     return page.evaluate(() => navigator.clipboard.readText());
   }
 
+  // Chromium limits a background tab to one frame per second.
+  await page.bringToFront();
   await page.goto(server.url);
   await adminConsole.signIn();
   await adminConsole.pressButton('Add district');
@@ -100,6 +102,7 @@ test('the production build goes from an empty database to a lead operating a gat
   await adminConsole.completeDialog('Save user');
   await expect(adminConsole.getText('Everything is connected')).toBeVisible();
 
+  await phone.page.bringToFront();
   await phone.signIn({ email: 'first.lead@headgate.example' }, password);
   await expect(phone.getButton(/^Bypass/)).toContainText('2.16');
   await phone.openTab('Map');
