@@ -20,6 +20,8 @@ export const readingsModule: ServerModule = {
       {
         config: { access: 'device' },
         logLevel: 'warn',
+        // No browser renders this response, and those headers would be most of it on a logger's metered link.
+        helmet: false,
         schema: { body: readingBatchSchema, response: { 200: ingestResultSchema } },
       },
       ({ device, body }) => ingestReadings(context, device.stationId, body.readings, stationSnapshots),
