@@ -1,4 +1,4 @@
-import { errorBodySchema, MAX_PAGE_SIZE, type Page, SERVER_TIME_HEADER } from '@headgate/domain';
+import { collectPages, errorBodySchema, type Page, SERVER_TIME_HEADER } from '@headgate/domain';
 import axios, { type AxiosResponse } from 'axios';
 import { isOfflineStore } from './connection';
 import { RequestError } from './requestError';
@@ -78,13 +78,6 @@ export async function fetchPage<Item>(path: string, params?: object): Promise<Pa
   return (await api.get<Page<Item>>(path, { params })).data;
 }
 
-export async function fetchAllPages<Item>(path: string, params?: object): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await fetchPage<Item>(path, { ...params, limit: MAX_PAGE_SIZE, cursor });
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return items;
+export function fetchAllPages<Item>(path: string, params?: object): Promise<Item[]> {
+  return collectPages((query) => fetchPage(path, { ...params, ...query }));
 }

@@ -1,3 +1,4 @@
+import { getGateBadge } from '@headgate/theme';
 import { formatNumber, type Gate } from '@headgate/domain';
 import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -9,7 +10,7 @@ import { CopyButton } from '@/components/ui/CopyButton';
 import { GateIcon } from '@/components/ui/GateIcon';
 import { Quantity } from '@/components/ui/Quantity';
 import { useGates } from '@/hooks/useResources';
-import { describeAge, getGateBadge } from '@/utils/status';
+import { describeAge } from '@/utils/status';
 
 const columns: Column<Gate>[] = [
   {

@@ -1,3 +1,4 @@
+import { statusBadges } from '@headgate/theme';
 import {
   getStationMetrics,
   metricDefinitions,
@@ -22,7 +23,7 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { QueryView } from '@/components/ui/QueryView';
 import { useDistrict } from '@/contexts/SessionContext';
 import { useStations } from '@/hooks/useResources';
-import { describeAge, statusBadges } from '@/utils/status';
+import { describeAge } from '@/utils/status';
 
 const columns: [Column<Station>, ...Column<Station>[]] = [
   {

@@ -1,11 +1,11 @@
 import {
   type Camera,
   type CameraUpdate,
+  collectPages,
   type District,
   type DistrictUpdate,
   type Gate,
   type GateUpdate,
-  MAX_PAGE_SIZE,
   MINUTE_MS,
   type Page,
   type Station,
@@ -28,17 +28,12 @@ function createResourceApi<Resource extends { id: string }, Input extends object
   path: string,
   updateTimeoutMs?: number,
 ): ResourceApi<Resource, Input> {
-  async function listFromCursor(cursor?: string): Promise<Resource[]> {
-    const { data } = await api.get<Page<Resource>>(path, { params: { limit: MAX_PAGE_SIZE, cursor } });
-    return data.nextCursor ? data.items.concat(await listFromCursor(data.nextCursor)) : data.items;
-  }
-
   async function updateFields(id: string, fields: object): Promise<Resource> {
     return (await api.patch<Resource>(`${path}/${id}`, fields, { timeout: updateTimeoutMs })).data;
   }
 
   return {
-    listAll: () => listFromCursor(),
+    listAll: () => collectPages(async (params) => (await api.get<Page<Resource>>(path, { params })).data),
     update: updateFields,
     async save(input, original) {
       if (!original) return (await api.post<Resource>(path, input)).data;

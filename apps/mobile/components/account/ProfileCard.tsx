@@ -1,4 +1,4 @@
-import { roleLabels } from '@headgate/domain';
+import { formatInitials, roleLabels } from '@headgate/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AccentSurface } from '@/components/ui/AccentSurface';
@@ -10,17 +10,12 @@ import { useProfile } from '@/contexts/SessionContext';
 
 export function ProfileCard(): ReactNode {
   const { displayName, email, role } = useProfile();
-  const initials = displayName
-    .split(/\s+/, 2)
-    .map((word) => [...word][0])
-    .join('')
-    .toUpperCase();
   return (
     <Card>
       <Row gap={14}>
         <AccentSurface style={styles.avatar}>
           <Text variant="number" color="onPrimary" maxFontSizeMultiplier={1}>
-            {initials}
+            {formatInitials(displayName)}
           </Text>
         </AccentSurface>
         <Column fill gap={3}>

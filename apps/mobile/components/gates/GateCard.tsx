@@ -1,3 +1,4 @@
+import { getGateBadge } from '@headgate/theme';
 import { formatAge, formatNumber, type Gate, getStationMetrics } from '@headgate/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -17,7 +18,6 @@ import { useAppNavigation } from '@/navigation/types';
 import { CommandNotice } from './CommandNotice';
 import { GateControls } from './GateControls';
 import { GateDrawing } from './GateDrawing';
-import { getGateBadge } from './gateStatus';
 
 /** A gate's reported state, schedule and controls, on the map and on Gate detail. */
 export function GateCard({ gate }: { gate: Gate }): ReactNode {

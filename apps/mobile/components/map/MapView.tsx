@@ -1,3 +1,5 @@
+import { useStore } from '@/utils/store';
+import { isOfflineStore } from '@/services/connection';
 import type { Coordinates, Position, Track } from '@headgate/domain';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, type Ref, useEffect, useImperativeHandle } from 'react';
@@ -71,6 +73,10 @@ export function MapView({
     () => postToPage({ type: 'setBasemap', scheme, tileUrl: getApiUrl('/tiles/{z}/{x}/{y}.png'), metadata }),
     [postToPage, scheme, metadata],
   );
+  const isOffline = useStore(isOfflineStore);
+  useEffect(() => {
+    if (!isOffline) postToPage({ type: 'retryTiles' });
+  }, [postToPage, isOffline]);
   useImperativeHandle(
     ref,
     () => ({

@@ -1,6 +1,7 @@
+import { getGateBadge, statusBadges } from '@headgate/theme';
 import { formatNumber, formatPercent, type Gate, metricDefinitions, type Station } from '@headgate/domain';
-import { describeGatePosition, getGateBadge } from '@/components/gates/gateStatus';
-import { getLeadingMetric, stationBadges } from '@/components/stations/stationStatus';
+import { describeGatePosition } from '@/components/gates/gateStatus';
+import { getLeadingMetric } from '@/components/stations/stationStatus';
 import { groupBy } from '@/utils/collections';
 import type { MapMarker, MapSite } from '@/webviews/map/protocol';
 
@@ -11,7 +12,7 @@ function toStationMarker(station: Station): MapMarker {
   const { valueKey, unit } = metricDefinitions[getLeadingMetric(station)];
   const text = status === 'offline' ? 'Offline' : `${formatNumber(station[valueKey])} ${unit}`;
   const label = `Station ${name}, ${status}${status === 'offline' ? '' : `, ${text}`}`;
-  return { id, icon: stationIcons[status], tone: stationBadges[status].tone, text, label };
+  return { id, icon: stationIcons[status], tone: statusBadges[status].tone, text, label };
 }
 
 function toGateMarker(gate: Gate): MapMarker {

@@ -1,3 +1,4 @@
+import { statusBadges } from '@headgate/theme';
 import { formatNumber, type Station, sumDeliveredFlow } from '@headgate/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,7 @@ import { SummaryCard } from '@/components/ui/SummaryCard';
 import { Text } from '@/components/ui/Text';
 import { isLiveStore } from '@/services/connection';
 import { useStore } from '@/utils/store';
-import { countByStatus, stationBadges } from './stationStatus';
+import { countByStatus } from './stationStatus';
 
 export function DistrictSummary({ stations }: { stations: readonly Station[] }): ReactNode {
   const isLive = useStore(isLiveStore);
@@ -27,7 +28,7 @@ export function DistrictSummary({ stations }: { stations: readonly Station[] }):
           {(['online', 'alarm', 'offline'] as const).map((status) => (
             <View key={status} style={styles.count}>
               <Text variant="heading">{countByStatus(stations, status)}</Text>
-              <Text variant="captionStrong">{stationBadges[status].label}</Text>
+              <Text variant="captionStrong">{statusBadges[status].label}</Text>
             </View>
           ))}
         </Row>

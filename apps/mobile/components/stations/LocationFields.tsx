@@ -1,8 +1,8 @@
 import {
+  coordinateFieldsSchema,
   type Coordinates,
   parseCoordinatePair,
   type StationCreate,
-  stationFormSchema,
   type StationFormValues,
 } from '@headgate/domain';
 import { radii } from '@headgate/theme';
@@ -19,8 +19,6 @@ import { useStations } from '@/hooks/useStations';
 /** The decimal keypads of both platforms lack the minus sign. */
 export const SIGNED_DECIMAL_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-const coordinatesSchema = stationFormSchema.pick({ lat: true, lng: true });
-
 export function LocationFields({
   form: { control, setValue, formState },
 }: {
@@ -28,7 +26,7 @@ export function LocationFields({
 }): ReactNode {
   const sites = useStations((stations) => buildMapSites(stations, [])).data;
   const [lat, lng] = useWatch({ control, name: ['lat', 'lng'] });
-  const pin = useMemo(() => coordinatesSchema.safeParse({ lat, lng }).data, [lat, lng]);
+  const pin = useMemo(() => coordinateFieldsSchema.safeParse({ lat, lng }).data, [lat, lng]);
 
   function setText(name: keyof Coordinates, text: string): void {
     setValue(name, text, { shouldDirty: true, shouldValidate: formState.isSubmitted });

@@ -1,10 +1,9 @@
-import { formatNumber, type Metric, metricDefinitions, type Station } from '@headgate/domain';
+import { formatNumber, getExcess, type Metric, metricDefinitions, type Station } from '@headgate/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { MetricValue } from './MetricValue';
-import { getExcess } from './stationStatus';
 
 function describeLimit(station: Station, metric: Metric): string {
   const { valueKey, timeKey, limitKey } = metricDefinitions[metric];

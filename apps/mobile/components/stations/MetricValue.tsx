@@ -1,10 +1,10 @@
+import { getMetricTone } from '@headgate/theme';
 import { formatNumber, type Metric, metricDefinitions, type Station } from '@headgate/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Quantity } from '@/components/ui/Quantity';
 import { Text } from '@/components/ui/Text';
 import type { TextVariant } from '@/constants/typography';
-import { getMetricTone } from './stationStatus';
 
 interface MetricValueProps {
   station: Station;

@@ -1,3 +1,4 @@
+import { statusBadges } from '@headgate/theme';
 import { getStationMetrics, type Station, stationKindLabels } from '@headgate/domain';
 import type { ReactNode } from 'react';
 import { CardHeader } from '@/components/ui/CardHeader';
@@ -5,7 +6,7 @@ import { Row } from '@/components/ui/Stack';
 import { useNow } from '@/hooks/useNow';
 import { useAppNavigation } from '@/navigation/types';
 import { MetricValue } from './MetricValue';
-import { describeLastReading, stationBadges } from './stationStatus';
+import { describeLastReading } from './stationStatus';
 
 /** Content of the map's card for a station. */
 export function StationCard({ station }: { station: Station }): ReactNode {
@@ -15,7 +16,7 @@ export function StationCard({ station }: { station: Station }): ReactNode {
       <CardHeader
         title={station.name}
         subtitle={`${stationKindLabels[station.kind]} · ${describeLastReading(station, useNow())}`}
-        badge={stationBadges[station.status]}
+        badge={statusBadges[station.status]}
         onPress={() => navigation.navigate('StationDetail', { stationId: station.id })}
       />
       <Row gap={28} wrap>

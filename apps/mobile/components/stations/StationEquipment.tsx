@@ -1,3 +1,4 @@
+import { getGateBadge } from '@headgate/theme';
 import { compareByName, type Station } from '@headgate/domain';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -6,7 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { GateScheduleLine } from '@/components/dispatch/GateSchedule';
 import { CommandHistory } from '@/components/gates/CommandHistory';
 import { GateNameSheet } from '@/components/gates/GateNameSheet';
-import { describeGatePosition, getGateBadge } from '@/components/gates/gateStatus';
+import { describeGatePosition } from '@/components/gates/gateStatus';
 import { GateIcon } from '@/components/ui/icons';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';

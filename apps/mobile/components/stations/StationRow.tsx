@@ -1,5 +1,5 @@
 import { capitalizeText, formatAge, getStationMetrics, type Station } from '@headgate/domain';
-import { spacing } from '@headgate/theme';
+import { spacing, statusBadges } from '@headgate/theme';
 import Waves from 'lucide-react-native/icons/waves';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,12 +11,11 @@ import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { useAppNavigation } from '@/navigation/types';
 import { MetricValue } from './MetricValue';
-import { stationBadges } from './stationStatus';
 
 export const StationRow = memo(function StationRow({ station }: { station: Station }): ReactNode {
   const navigation = useAppNavigation();
   const nowMs = useNow();
-  const badge = stationBadges[station.status];
+  const badge = statusBadges[station.status];
   return (
     <Card style={styles.card} onPress={() => navigation.navigate('StationDetail', { stationId: station.id })}>
       <Row gap={12}>

@@ -1,3 +1,4 @@
+import { statusBadges } from '@headgate/theme';
 import {
   compareByName,
   createSearchMatcher,
@@ -18,7 +19,7 @@ import { DistrictSheet } from '@/components/account/DistrictSheet';
 import { DispatchSummaryRow } from '@/components/dispatch/DispatchSummaryRow';
 import { DistrictSummary } from '@/components/stations/DistrictSummary';
 import { StationRow } from '@/components/stations/StationRow';
-import { countByStatus, stationBadges } from '@/components/stations/stationStatus';
+import { countByStatus } from '@/components/stations/stationStatus';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -63,7 +64,7 @@ export function HomeScreen(): ReactNode {
     { value: null, label: 'All', count: stations.length },
     ...stationStatuses.map((value) => ({
       value,
-      label: stationBadges[value].label,
+      label: statusBadges[value].label,
       count: countByStatus(stations, value),
     })),
   ];

@@ -3,7 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Scan from 'lucide-react-native/icons/scan';
-import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { BackHandler, Platform, ScrollView, View } from 'react-native';
 import { GateCard } from '@/components/gates/GateCard';
 import { buildMapSites } from '@/components/map/mapSites';
@@ -60,6 +60,8 @@ export function MapScreen({ route, navigation: { setParams } }: TabScreenProps<'
         : sites.flatMap(({ markers }) => markers).filter(markerFilters[value]).length,
   }));
 
+  // The markers that a filter leaves may all be outside the current view.
+  useEffect(() => mapRef.current?.fitContent(), [filter]);
   useFocusEffect(
     useCallback(() => {
       if (!selectedId || Platform.OS !== 'android') return undefined;

@@ -1,3 +1,4 @@
+import { statusBadges } from '@headgate/theme';
 import { getStationMetrics, stationKindLabels } from '@headgate/domain';
 import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -6,7 +7,7 @@ import { RecentEvents } from '@/components/events/RecentEvents';
 import { MetricTile } from '@/components/stations/MetricTile';
 import { SparklineCard } from '@/components/stations/SparklineCard';
 import { StationEquipment } from '@/components/stations/StationEquipment';
-import { describeLastReading, stationBadges } from '@/components/stations/stationStatus';
+import { describeLastReading } from '@/components/stations/stationStatus';
 import { Badge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -29,7 +30,7 @@ export function StationDetailScreen({ route, navigation }: StackScreenProps<'Sta
 
   const actions = station && (
     <>
-      <Badge {...stationBadges[station.status]} />
+      <Badge {...statusBadges[station.status]} />
       {canAdminister && (
         <IconButton
           icon={Pencil}

@@ -66,12 +66,6 @@ export function StationFormScreen({ route, navigation }: StackScreenProps<'Stati
     await queryClient.invalidateQueries({ queryKey: [district.id, 'station'] });
   }
 
-  function changeKind(kind: StationFormValues['kind']): void {
-    kindField.onChange(kind);
-    // The limit of a metric that is no longer shown must not keep raising alarms.
-    if (kind !== 'combined') form.setValue(kind === 'flow' ? 'levelMax' : 'flowMax', '');
-  }
-
   const footer = (
     <>
       <ErrorNotice error={error} />
@@ -90,7 +84,12 @@ export function StationFormScreen({ route, navigation }: StackScreenProps<'Stati
       </Card>
       <Card>
         <Field label="Measures">
-          <ChipGroup label="Measures" options={kindOptions} value={kindField.value} onChange={changeKind} />
+          <ChipGroup
+            label="Measures"
+            options={kindOptions}
+            value={kindField.value}
+            onChange={kindField.onChange}
+          />
         </Field>
         <Field hint="A reading above a limit raises an alarm. Leave it empty for no alarm.">
           <Row align="flex-start">

@@ -42,6 +42,7 @@ const orderLayer = new OrderLayer(map);
 let tileLayer: L.TileLayer | undefined;
 let insets: MapInsets = { top: 0, bottom: 0 };
 let pin: Coordinates | null = null;
+let hasFailedTiles = false;
 let hasFittedContent = false;
 
 function getPadding(markerCount: number): L.FitBoundsOptions {
@@ -53,6 +54,11 @@ function getPadding(markerCount: number): L.FitBoundsOptions {
     ],
     animate: isAnimated && hasFittedContent,
   };
+}
+
+function revealSelection(): void {
+  const site = siteLayer.findSelectedSite();
+  if (site && map.getSize().y > 0) map.panInside(site, getPadding(site.markers.length));
 }
 
 function fitContent(): void {
@@ -82,21 +88,26 @@ function handleMessage(message: MapHostMessage): void {
         document.documentElement.style.setProperty(name, value);
       attribution.textContent = metadata?.attribution ?? '';
       tileLayer?.remove();
-      if (metadata && metadata.maxZoom !== null)
-        tileLayer = L.tileLayer(tileUrl, { maxNativeZoom: metadata.maxZoom, maxZoom: MAX_ZOOM }).addTo(map);
+      if (metadata && metadata.maxZoom !== null) {
+        tileLayer = L.tileLayer(tileUrl, { maxNativeZoom: metadata.maxZoom, maxZoom: MAX_ZOOM })
+          .on('tileerror', () => (hasFailedTiles = true))
+          .addTo(map);
+      }
       break;
     }
+    case 'retryTiles':
+      if (hasFailedTiles) tileLayer?.redraw();
+      hasFailedTiles = false;
+      break;
     case 'setSites':
       siteLayer.update(message.sites);
       break;
-    case 'setViewport': {
+    case 'setViewport':
       insets = message.insets;
       attribution.style.bottom = `${insets.bottom}px`;
       siteLayer.update(siteLayer.sites, message.selectedId);
-      const site = siteLayer.findSelectedSite();
-      if (site) map.panInside(site, getPadding(site.markers.length));
+      revealSelection();
       break;
-    }
     case 'setPin':
       pin = message.pin;
       if (pin) pinMarker.setLatLng(pin).addTo(map);
@@ -126,5 +137,6 @@ function handleMessage(message: MapHostMessage): void {
 map.on('resize', ({ oldSize, newSize }) => {
   const hasWidthChanged = oldSize.x > 0 && oldSize.x !== newSize.x;
   if (!hasFittedContent || (hasWidthChanged && orderLayer.getBounds())) fitContent();
+  else revealSelection();
 });
 map.on('click', ({ latlng }) => postToHost({ type: 'mapPress', coordinates: latlng.wrap() }));

@@ -35,6 +35,7 @@ export interface MapInsets {
 
 export type MapHostMessage =
   | { type: 'setBasemap'; scheme: ColorScheme; tileUrl: string; metadata: TileMetadata | undefined }
+  | { type: 'retryTiles' }
   | { type: 'setSites'; sites: MapSite[] }
   | { type: 'setViewport'; insets: MapInsets; selectedId: string | null }
   | { type: 'setPin'; pin: Coordinates | null }

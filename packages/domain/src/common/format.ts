@@ -103,3 +103,11 @@ export function formatAge(instant: Instant, now: Instant): string {
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+export function formatInitials(name: string): string {
+  return name
+    .split(/\s+/, 2)
+    .map((word) => [...word][0])
+    .join('')
+    .toUpperCase();
+}

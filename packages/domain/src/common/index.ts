@@ -2,4 +2,5 @@ export * from './calendar';
 export * from './errors';
 export * from './format';
 export * from './input';
+export * from './pagination';
 export * from './schemas';

@@ -2,8 +2,6 @@ import * as z from 'zod';
 
 export const MAX_NAME_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 2000;
-export const MAX_PAGE_SIZE = 200;
-const DEFAULT_PAGE_SIZE = 50;
 
 /** Response header with the server's clock in epoch milliseconds; clients derive statuses from it. */
 export const SERVER_TIME_HEADER = 'x-server-time';
@@ -44,21 +42,6 @@ export const longitudeSchema = createRangeSchema(-180, 180);
 export interface Coordinates {
   lat: number;
   lng: number;
-}
-
-export const pageQuerySchema = z.object({
-  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
-  cursor: z.string().max(2000).optional(),
-});
-export type PageQuery = z.infer<typeof pageQuerySchema>;
-
-export interface Page<Item> {
-  items: Item[];
-  nextCursor?: string | undefined;
-}
-
-export function createPageSchema<Item>(itemSchema: z.ZodType<Item, Item>): z.ZodType<Page<Item>, Page<Item>> {
-  return z.object({ items: z.array(itemSchema), nextCursor: z.string().optional() });
 }
 
 /** Values of the `event` field on a district's event stream. */

@@ -83,15 +83,27 @@ export type StationCreate = z.infer<typeof stationCreateSchema>;
 export const stationUpdateSchema = stationCreateSchema.partial();
 export type StationUpdate = z.infer<typeof stationUpdateSchema>;
 
-/** `stationCreateSchema` with its numbers as typed text. */
-export const stationFormSchema = stationCreateSchema.extend({
+export const coordinateFieldsSchema = z.object({
   lat: decimalTextSchema.pipe(latitudeSchema),
   lng: decimalTextSchema.pipe(longitudeSchema),
+});
+
+const stationFieldsSchema = stationCreateSchema.extend({
+  ...coordinateFieldsSchema.shape,
   levelMax: decimalTextSchema.pipe(levelLimitSchema),
   flowMax: decimalTextSchema.pipe(flowLimitSchema),
   billable: z.boolean(),
 });
-export type StationFormValues = z.input<typeof stationFormSchema>;
+export type StationFormValues = z.input<typeof stationFieldsSchema>;
+
+/** `stationCreateSchema` with its numbers as typed text. The hidden limit of a metric that is not measured is cleared. */
+export const stationFormSchema = z
+  .transform((values: StationFormValues) => ({
+    ...values,
+    ...(values.kind === 'flow' && { levelMax: '' }),
+    ...(values.kind === 'level' && { flowMax: '' }),
+  }))
+  .pipe(stationFieldsSchema);
 
 export function toStationFormValues(station?: Station): StationFormValues {
   return {

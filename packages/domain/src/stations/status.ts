@@ -76,6 +76,13 @@ export function evaluateStation(station: StationMeasurements, nowMs: number): St
   return evaluation;
 }
 
+/** Returns how far the metric is above its limit, or null if it is not in alarm. */
+export function getExcess(station: Station, metric: Metric): number | null {
+  const { valueKey, limitKey } = metricDefinitions[metric];
+  const excess = (station[valueKey] ?? -Infinity) - (station[limitKey] ?? Infinity);
+  return station.status === 'alarm' && excess > 0 ? excess : null;
+}
+
 /** Sums billable stations that are reporting; null if none of them has a flow. */
 export function sumDeliveredFlow(stations: readonly Station[]): number | null {
   return stations.reduce<number | null>(

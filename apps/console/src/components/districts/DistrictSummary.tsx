@@ -1,9 +1,9 @@
+import { statusBadges } from '@headgate/theme';
 import { formatNumber } from '@headgate/domain';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { Quantity } from '@/components/ui/Quantity';
 import type { Inventory } from '@/hooks/useResources';
-import { statusBadges } from '@/utils/status';
 import classes from './DistrictSummary.module.css';
 
 export function DistrictSummary({ stations, gates, cameras }: Inventory): ReactNode {

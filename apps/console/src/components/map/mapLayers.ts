@@ -1,7 +1,7 @@
+import { statusBadges } from '@headgate/theme';
 import type { Coordinates, Station } from '@headgate/domain';
 import * as L from 'leaflet';
 import { getToneStyle } from '@/theme/theme';
-import { statusBadges } from '@/utils/status';
 import classes from './StationMap.module.css';
 
 export const MAX_ZOOM = 19;

@@ -1,9 +1,10 @@
+import { statusBadges } from '@headgate/theme';
 import { formatNumber, getStationMetrics, metricDefinitions, type Station } from '@headgate/domain';
 import { SimpleGrid, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { describeAge, statusBadges } from '@/utils/status';
+import { describeAge } from '@/utils/status';
 import { MetricValue } from './MetricValue';
 
 export function LatestReadingCard({ station }: { station: Station }): ReactNode {

@@ -1,8 +1,8 @@
 import {
+  coordinateFieldsSchema,
   type Coordinates,
   parseCoordinatePair,
   type StationCreate,
-  stationFormSchema,
   type StationFormValues,
 } from '@headgate/domain';
 import { Input, SimpleGrid, type TextInputProps } from '@mantine/core';
@@ -12,8 +12,6 @@ import { TextField } from '@/components/form/TextField';
 import { StationMap } from '@/components/map/StationMap';
 import { useStations } from '@/hooks/useResources';
 import classes from './StationDialog.module.css';
-
-const positionSchema = stationFormSchema.pick({ lat: true, lng: true });
 
 export function LocationFields({
   form,
@@ -57,7 +55,7 @@ export function LocationFields({
       <div className={classes.map}>
         <StationMap
           stations={useStations().data}
-          pin={positionSchema.safeParse({ lat, lng }).data}
+          pin={coordinateFieldsSchema.safeParse({ lat, lng }).data}
           onPick={setPosition}
         />
       </div>

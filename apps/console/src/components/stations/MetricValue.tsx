@@ -1,7 +1,7 @@
+import { getMetricTone } from '@headgate/theme';
 import { formatNumber, type Metric, metricDefinitions, type Station } from '@headgate/domain';
 import type { ReactNode } from 'react';
 import { Quantity } from '@/components/ui/Quantity';
-import { statusBadges } from '@/utils/status';
 
 export function MetricValue({
   station,
@@ -12,15 +12,13 @@ export function MetricValue({
   metric: Metric;
   size?: number;
 }): ReactNode {
-  const { valueKey, limitKey, unit } = metricDefinitions[metric];
-  const { status, [valueKey]: value, [limitKey]: limit } = station;
-  const hasStatusTone = status === 'offline' || (value !== null && limit !== null && value > limit);
+  const { valueKey, unit } = metricDefinitions[metric];
   return (
     <Quantity
-      value={formatNumber(value)}
+      value={formatNumber(station[valueKey])}
       unit={unit}
       size={size}
-      tone={hasStatusTone ? statusBadges[status].tone : undefined}
+      tone={getMetricTone(station, metric)}
     />
   );
 }

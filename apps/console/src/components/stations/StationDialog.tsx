@@ -14,7 +14,6 @@ import { Input, SimpleGrid } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useNavigate } from 'react-router';
-import * as z from 'zod';
 import { FormDialog } from '@/components/form/FormDialog';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
@@ -27,20 +26,11 @@ import classes from './StationDialog.module.css';
 
 const kindOptions = stationKinds.map((kind) => ({ value: kind, label: stationKindLabels[kind] }));
 
-/** Clears the hidden limit of a metric that the station does not measure. */
-const formSchema = z
-  .transform((values: StationFormValues) => ({
-    ...values,
-    ...(values.kind === 'flow' && { levelMax: '' }),
-    ...(values.kind === 'level' && { flowMax: '' }),
-  }))
-  .pipe(stationFormSchema);
-
 export function StationDialog({ station }: { station?: Station }): ReactNode {
   const navigate = useNavigate();
   const district = useDistrict();
   const form = useForm<StationFormValues, unknown, StationCreate>({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(stationFormSchema),
     defaultValues: toStationFormValues(station),
   });
   const { control } = form;

@@ -1,3 +1,4 @@
+import { getGateBadge } from '@headgate/theme';
 import { type Camera, compareByName, formatPercent, type Gate } from '@headgate/domain';
 import { Text } from '@mantine/core';
 import { Video } from 'lucide-react';
@@ -11,7 +12,7 @@ import { DialogButton } from '@/components/ui/DialogButton';
 import { GateIcon } from '@/components/ui/GateIcon';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
-import { describeSteering, getCameraBadge, getGateBadge } from '@/utils/status';
+import { describeSteering, getCameraBadge } from '@/utils/status';
 
 interface StationEquipmentProps {
   stationId: string;
