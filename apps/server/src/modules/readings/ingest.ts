@@ -18,8 +18,8 @@ import * as repository from './sampleRepository';
 
 /** A station as this instance last wrote it. Any other write to its row changes `rowVersion`. */
 export interface StationSnapshot extends repository.WriteResult {
-  station: MonitoredStation;
-  evaluation: StationEvaluation;
+  station: repository.SampleWrite['station'];
+  conditionSignature: string;
 }
 
 interface IngestOutcome {
@@ -28,7 +28,7 @@ interface IngestOutcome {
 }
 
 /** Backfill never replaces a newer value. `samples` is oldest first. */
-function applyLatestValues(station: MonitoredStation, samples: readonly Sample[]): MonitoredStation {
+function applyLatestValues<Row extends MonitoredStation>(station: Row, samples: readonly Sample[]): Row {
   const updated = { ...station };
   for (const metric of metrics) {
     const { valueKey, timeKey } = metricDefinitions[metric];
@@ -52,7 +52,7 @@ function findAppendNeighbors(
 }
 
 function getConditionSignature({ status, exceededMetrics, silentMetrics }: StationEvaluation): string {
-  return [status, exceededMetrics, silentMetrics].join(';');
+  return `${status};${exceededMetrics.join()};${silentMetrics.join()}`;
 }
 
 /**
@@ -69,17 +69,20 @@ export async function appendSamples(
   const nowMs = clock.now();
   const station = applyLatestValues(snapshot.station, samples);
   const evaluation = evaluateStation(station, nowMs);
-  if (getConditionSignature(evaluation) !== getConditionSignature(snapshot.evaluation)) return undefined;
+  const conditionSignature = getConditionSignature(evaluation);
+  if (conditionSignature !== snapshot.conditionSignature) return undefined;
 
-  const { nextChangeMs } = evaluation;
+  station.nextEvaluationAt = evaluation.nextChangeMs === null ? null : toIsoString(evaluation.nextChangeMs);
   const result = await repository.storeSamples(db, {
-    station: { ...station, nextEvaluationAt: nextChangeMs === null ? null : toIsoString(nextChangeMs) },
+    station,
     expectedRowVersion: snapshot.rowVersion,
     newSamples: samples,
     increments: getRollupIncrements(neighbors, samples, snapshot.timeZone),
     nowMs,
   });
-  return result && { snapshot: { ...result, station, evaluation }, acceptedCount: samples.length };
+  if (!result) return undefined;
+  const { rowVersion, timeZone } = result;
+  return { snapshot: { rowVersion, timeZone, station, conditionSignature }, acceptedCount: samples.length };
 }
 
 /** Stores any batch, including late and repeated readings, under the station's row lock. */
@@ -105,7 +108,11 @@ export function mergeSamples(
     // `timeZone` was read before the wait for the lock, during which a new zone's rebuild may have finished.
     if (result.timeZone !== timeZone) await rebuildStationRollups(tx, stationId, result.timeZone);
     return {
-      snapshot: { ...result, station, evaluation: evaluateStation(station, nowMs) },
+      snapshot: {
+        ...result,
+        station,
+        conditionSignature: getConditionSignature(evaluateStation(station, nowMs)),
+      },
       acceptedCount: newSamples.length,
     };
   });
