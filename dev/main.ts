@@ -6,7 +6,7 @@ import { startConsole } from './console';
 import { startControlServer } from './controlServer';
 import { ensureDatabase } from './database';
 import { startPhoneLink } from './fakes/phoneLink';
-import { startPhoneBundler, startPreviewBundler, waitForBundler } from './metro';
+import { prebuildPreview, startPhoneBundler, startPreviewBundler, waitForBundler } from './metro';
 import { assertPortFree, getLanAddress } from './network';
 import { defaultScenarioNames } from './scenarios';
 import { prepareDemoData } from './seed';
@@ -49,6 +49,10 @@ async function startDevelopment(isPhoneMode: boolean): Promise<void> {
   bundler.once('exit', () => shutdown.close());
 
   await waitForBundler(bundlerPort);
+  if (!isPhoneMode) {
+    console.log('Bundling the app…');
+    await prebuildPreview(bundlerPort);
+  }
   const consoleUrl = await startConsole(serverUrl);
   console.log(`
 Headgate is running. Ctrl-C stops it.

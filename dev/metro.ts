@@ -25,7 +25,7 @@ export function startPreviewBundler(port: number, apiUrl: string, controlUrl: st
     EXPO_PUBLIC_API_URL: apiUrl,
     EXPO_PUBLIC_CONTROL_URL: controlUrl,
   };
-  return spawnExpo('preview', ['--port', String(port)], environment, false);
+  return spawnExpo('preview', ['--localhost', '--port', String(port)], environment, false);
 }
 
 export function startPhoneBundler(port: number, apiUrl: string): ChildProcess {
@@ -43,4 +43,11 @@ export async function waitForBundler(port: number): Promise<void> {
       () => false,
     );
   while (!(await isReady())) await sleep(200);
+}
+
+/** Metro builds on the first request, during which a browser would show a blank page. */
+export async function prebuildPreview(port: number): Promise<void> {
+  const fetchText = async (path: string): Promise<string> =>
+    (await fetch(`http://localhost:${port}${path}`)).text();
+  await fetchText(/<script src="([^"]+)"/.exec(await fetchText('/'))?.[1] ?? '/');
 }

@@ -6,6 +6,11 @@ export async function createPhone(page, previewUrl, serverUrl) {
   const link = await startPhoneLink(Number(new URL(serverUrl).port));
   const consoleProblems = [];
   page.on('pageerror', (error) => consoleProblems.push(String(error.stack)));
+  page.on('request', (request) => {
+    // The server, the preview and the simulated cameras are all on the loopback interface.
+    if (/^https?:\/\/(?!127\.0\.0\.1|localhost)/.test(request.url()))
+      consoleProblems.push(`request to ${request.url()}`);
+  });
   page.on('console', (message) => {
     // Chromium logs every refused or failed request, including the ones that tests provoke.
     const isProblem =

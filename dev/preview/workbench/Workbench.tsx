@@ -1,7 +1,7 @@
 import { radii } from '@headgate/theme';
 import { useFonts } from 'expo-font';
 import { type ReactNode, useReducer } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { fontAssets } from '@/constants/typography';
@@ -11,12 +11,15 @@ import { LocationPanel } from './LocationPanel';
 import { PushPanel } from './PushPanel';
 import { ScenarioPanel } from './ScenarioPanel';
 
+const PHONE_HEIGHT = 856;
+
 function WorkbenchLayout(): ReactNode {
   const styles = useStyles();
+  const scale = Math.min(1, (useWindowDimensions().height - 24) / PHONE_HEIGHT);
   const [phoneKey, restartPhone] = useReducer((count: number) => count + 1, 0);
   return (
     <Row fill gap={40} justify="center" style={styles.page}>
-      <View style={styles.phone}>
+      <View style={[styles.phone, { transform: [{ scale }] }]}>
         <iframe
           key={phoneKey}
           title="Phone"
@@ -57,8 +60,7 @@ const useStyles = createStyleHook((colors) => ({
   page: { padding: 12, backgroundColor: colors.surfaceRaised },
   phone: {
     width: 402,
-    height: '100%',
-    maxHeight: 856,
+    height: PHONE_HEIGHT,
     borderRadius: radii.sheet + 6,
     borderWidth: 6,
     borderColor: '#303038',

@@ -93,6 +93,6 @@ export function PlanList({
 }
 
 const styles = StyleSheet.create({
-  section: { minHeight: heights.touchTarget, paddingLeft: 6 },
+  section: { minHeight: heights.touchTarget, paddingLeft: 6, paddingBottom: 2 },
   pauseButton: { minHeight: heights.touchTarget, paddingHorizontal: 8, justifyContent: 'center' },
 });

@@ -27,7 +27,7 @@ export function EventCard({ event }: { event: DistrictEvent }): ReactNode {
         </Column>
       </Row>
       <Text variant="heading" selectable>
-        {event.message}
+        {event.message.replace(/(\d) (?=m\b)/g, '$1\u00A0')}
       </Text>
       {event.acknowledgedAt !== null && (
         <Notice

@@ -22,9 +22,7 @@ export const StationRow = memo(function StationRow({ station }: { station: Stati
         <IconDisc icon={Waves} tone={badge.tone} />
         <Column fill gap={4}>
           <Row justify="space-between">
-            <Text variant="label" numberOfLines={2}>
-              {station.name}
-            </Text>
+            <Text variant="label">{station.name}</Text>
             <Badge {...badge} />
           </Row>
           <Row gap={2} justify="space-between" wrap>

@@ -23,9 +23,7 @@ export function CardHeader({ title, subtitle, badge, action, onPress }: CardHead
     <Row>
       <Touchable style={styles.link} onPress={onPress}>
         <Row gap={2}>
-          <Text variant="headline" numberOfLines={2}>
-            {title}
-          </Text>
+          <Text variant="headline">{title}</Text>
           <View>
             <ChevronRight size={18} color={colors.textMuted} />
           </View>

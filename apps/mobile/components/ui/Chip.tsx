@@ -34,7 +34,11 @@ export function Chip({ label, count, icon: Icon, isSelected, hasMenu, onPress }:
       }}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
-        {Icon && <Icon size={15} color={isSelected ? colors.background : colors.primaryText} />}
+        {Icon && (
+          <View>
+            <Icon size={15} color={isSelected ? colors.background : colors.primaryText} />
+          </View>
+        )}
         <Text variant="control" color={isSelected ? 'background' : 'textSecondary'} numberOfLines={1}>
           {label}
         </Text>
@@ -43,7 +47,11 @@ export function Chip({ label, count, icon: Icon, isSelected, hasMenu, onPress }:
             {count}
           </Text>
         )}
-        {hasMenu && <ChevronDown size={15} color={colors.textSecondary} />}
+        {hasMenu && (
+          <View>
+            <ChevronDown size={15} color={colors.textSecondary} />
+          </View>
+        )}
       </View>
     </Touchable>
   );

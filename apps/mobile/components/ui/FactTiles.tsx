@@ -12,7 +12,9 @@ export function FactTiles({ facts }: { facts: Record<string, string> }): ReactNo
       {Object.entries(facts).map(([label, value]) => (
         <Card key={label} style={styles.tile}>
           <Text variant="caption">{label}</Text>
-          <Text variant="control">{value}</Text>
+          <Text variant="control" numberOfLines={3}>
+            {value}
+          </Text>
         </Card>
       ))}
     </Row>

@@ -40,7 +40,7 @@ export function StackScreen({
           onPress={() => navigation.goBack()}
         />
         <Column fill gap={1} style={styles.title}>
-          <Text role="heading" variant="headline" numberOfLines={2}>
+          <Text role="heading" variant="headline" numberOfLines={4}>
             {title}
           </Text>
           {subtitle !== undefined && (
