@@ -14,12 +14,23 @@ import type { ServerContext } from '../../context';
 import { requireFound } from '../../errors';
 import { type MonitoredStation, monitorStation } from '../stations/monitoring';
 import { rebuildStationRollups } from '../statistics/rebuild';
+import { createGroupWriter, type SampleWriter } from './groupWriter';
 import * as repository from './sampleRepository';
 
 /** A station as this instance last wrote it. Any other write to its row changes `rowVersion`. */
 export interface StationSnapshot extends repository.WriteResult {
   station: repository.SampleWrite['station'];
   conditionSignature: string;
+}
+
+/** What `appendSamples` keeps between requests. */
+export interface AppendState {
+  snapshots: Map<string, StationSnapshot>;
+  writeSamples: SampleWriter;
+}
+
+export function createAppendState({ db }: ServerContext): AppendState {
+  return { snapshots: new Map(), writeSamples: createGroupWriter(db) };
 }
 
 interface IngestOutcome {
@@ -57,13 +68,15 @@ function getConditionSignature({ status, exceededMetrics, silentMetrics }: Stati
 
 /**
  * Stores the usual batch, which is newer than all readings and begins or ends no condition, in one round trip.
- * Returns undefined, having stored nothing, for any other batch or if `snapshot` is missing or stale.
+ * Returns undefined, having stored nothing, for any other batch or if the snapshot is missing or stale.
  */
 export async function appendSamples(
-  { db, clock }: ServerContext,
-  snapshot: StationSnapshot | undefined,
+  { clock }: ServerContext,
+  { snapshots, writeSamples }: AppendState,
+  stationId: string,
   samples: readonly Sample[],
 ): Promise<IngestOutcome | undefined> {
+  const snapshot = snapshots.get(stationId);
   const neighbors = snapshot && findAppendNeighbors(snapshot.station, samples);
   if (!neighbors) return undefined;
   const nowMs = clock.now();
@@ -73,7 +86,7 @@ export async function appendSamples(
   if (conditionSignature !== snapshot.conditionSignature) return undefined;
 
   station.nextEvaluationAt = evaluation.nextChangeMs === null ? null : toIsoString(evaluation.nextChangeMs);
-  const result = await repository.storeSamples(db, {
+  const result = await writeSamples({
     station,
     expectedRowVersion: snapshot.rowVersion,
     newSamples: samples,
@@ -82,7 +95,10 @@ export async function appendSamples(
   });
   if (!result) return undefined;
   const { rowVersion, timeZone } = result;
-  return { snapshot: { rowVersion, timeZone, station, conditionSignature }, acceptedCount: samples.length };
+  return {
+    snapshot: { stationId, rowVersion, timeZone, station, conditionSignature },
+    acceptedCount: samples.length,
+  };
 }
 
 /** Stores any batch, including late and repeated readings, under the station's row lock. */
@@ -104,7 +120,7 @@ export function mergeSamples(
     const station = { ...updatedStation, ...(await monitorStation(tx, updatedStation, nowMs)) };
     const increments = getRollupIncrements(neighbors, additions, timeZone);
     const write = { station, expectedRowVersion: null, newSamples, increments, nowMs };
-    const result = requireFound(await repository.storeSamples(tx, write), 'station', stationId);
+    const result = requireFound((await repository.storeSamples(tx, [write]))[0], 'station', stationId);
     // `timeZone` was read before the wait for the lock, during which a new zone's rebuild may have finished.
     if (result.timeZone !== timeZone) await rebuildStationRollups(tx, stationId, result.timeZone);
     return {

@@ -8,13 +8,13 @@ import {
 } from '@headgate/domain';
 import type { ServerModule } from '../../context';
 import { districtParamsSchema, districtResourceParamsSchema } from '../../plugins/authorization';
-import type { StationSnapshot } from './ingest';
+import { createAppendState } from './ingest';
 import { listReadings } from './repository';
 import { getSparkline, ingestReadings } from './service';
 
 export const readingsModule: ServerModule = {
   registerRoutes(app, context) {
-    const stationSnapshots = new Map<string, StationSnapshot>();
+    const appendState = createAppendState(context);
     app.post(
       '/device/readings',
       {
@@ -24,7 +24,7 @@ export const readingsModule: ServerModule = {
         helmet: false,
         schema: { body: readingBatchSchema, response: { 200: ingestResultSchema } },
       },
-      ({ device, body }) => ingestReadings(context, device.stationId, body.readings, stationSnapshots),
+      ({ device, body }) => ingestReadings(context, device.stationId, body.readings, appendState),
     );
 
     app.get(

@@ -1,4 +1,4 @@
-import { type Interval, type RollupIncrements, type Sample, toIsoString } from '@headgate/domain';
+import { type Interval, type RollupIncrements, type Sample } from '@headgate/domain';
 import type { Database, Transaction } from '../../db/client';
 import { requireFound } from '../../errors';
 import type { MonitoredStation } from '../stations/monitoring';
@@ -22,6 +22,7 @@ export interface SampleWrite {
 }
 
 export interface WriteResult {
+  stationId: string;
   rowVersion: string;
   /** The district's current time zone. */
   timeZone: string;
@@ -115,38 +116,54 @@ export async function fillSamples(
 }
 
 /**
- * Stores new readings, their rollup increments and the station's latest values in one statement.
- * Stores nothing, and returns undefined, if the station's row no longer has `expectedRowVersion`.
+ * Stores the new readings, rollup increments and latest values of distinct stations in one statement. Skips, and
+ * omits from the result, a station whose row another transaction has locked or lacks `expectedRowVersion`.
  */
-export async function storeSamples(
-  db: Database,
-  { station, expectedRowVersion, newSamples, increments, nowMs }: SampleWrite,
-): Promise<WriteResult | undefined> {
+export async function storeSamples(db: Database, writes: readonly SampleWrite[]): Promise<WriteResult[]> {
+  const samples: Sample[] = [];
+  const stationRecords = writes.map(({ station, expectedRowVersion, newSamples, nowMs }) => {
+    samples.push(...newSamples);
+    return {
+      id: station.id,
+      row_version: expectedRowVersion,
+      flow_m3s: station.flowM3s,
+      flow_at: station.flowAt,
+      level_m: station.levelM,
+      level_at: station.levelAt,
+      condition_keys: station.conditionKeys,
+      next_evaluation_at: station.nextEvaluationAt,
+      now_ms: nowMs,
+      first_index: samples.length - newSamples.length + 1,
+      last_index: samples.length,
+    };
+  });
   const { rows } = await db.$client.query<WriteResult>({
     name: 'store_samples',
+    // The subquery around $7 hides its length, which would make PostgreSQL plan every execution anew.
     text: `WITH station AS (
-        UPDATE stations SET flow_m3s = $7, flow_at = $8, level_m = $9, level_at = $10,
-          condition_keys = $11, next_evaluation_at = $12, last_contact_at = $13
-        WHERE id = $1 AND xmin = coalesce($14, xmin)
-        RETURNING id, xmin AS "rowVersion", ${TIME_ZONE_COLUMN}
+        UPDATE stations SET flow_m3s = latest.flow_m3s, flow_at = latest.flow_at,
+          level_m = latest.level_m, level_at = latest.level_at, condition_keys = latest.condition_keys,
+          next_evaluation_at = latest.next_evaluation_at, last_contact_at = to_timestamp(now_ms / 1000)
+        FROM json_to_recordset($6) AS latest(id uuid, row_version xid, flow_m3s float8, flow_at timestamptz,
+          level_m float8, level_at timestamptz, condition_keys text, next_evaluation_at timestamptz,
+          now_ms float8, first_index int, last_index int)
+        WHERE stations.id = ANY(ARRAY(
+            SELECT id FROM stations WHERE id = ANY((SELECT $7::uuid[])::uuid[]) FOR NO KEY UPDATE SKIP LOCKED))
+          AND stations.id = latest.id AND stations.xmin = coalesce(row_version, stations.xmin)
+        RETURNING stations.id, stations.xmin AS "rowVersion", ${TIME_ZONE_COLUMN}, first_index, last_index
       ), inserted_readings AS (
         INSERT INTO readings (station_id, at, flow_m3s, level_m)
-        SELECT id, to_timestamp(unnest($4::float8[]) / 1000), unnest($5::float8[]), unnest($6::float8[])
+        SELECT id, to_timestamp(unnest(($3::float8[])[first_index:last_index]) / 1000),
+          unnest(($4::float8[])[first_index:last_index]), unnest(($5::float8[])[first_index:last_index])
         FROM station
       ), ${ROLLUP_UPSERTS}
-      SELECT "rowVersion", "timeZone" FROM station`,
+      SELECT id AS "stationId", "rowVersion", "timeZone" FROM station`,
     values: [
-      ...getRollupParameters(station.id, increments),
-      ...encodeSamples(newSamples),
-      station.flowM3s,
-      station.flowAt,
-      station.levelM,
-      station.levelAt,
-      station.conditionKeys,
-      station.nextEvaluationAt,
-      toIsoString(nowMs),
-      expectedRowVersion,
+      ...getRollupParameters(writes),
+      ...encodeSamples(samples),
+      JSON.stringify(stationRecords),
+      writes.map(({ station }) => station.id),
     ],
   });
-  return rows[0];
+  return rows;
 }

@@ -11,7 +11,7 @@ import {
 import type { ServerContext } from '../../context';
 import type { DistrictResourceKey } from '../../plugins/authorization';
 import { getStationView } from '../stations/repository';
-import { appendSamples, mergeSamples, type StationSnapshot } from './ingest';
+import { appendSamples, createAppendState, mergeSamples } from './ingest';
 import { listBucketPeaks } from './repository';
 
 /** Equals the longest interval that is not a gap, so that a regular logger leaves no bucket empty. */
@@ -21,15 +21,15 @@ export async function ingestReadings(
   context: ServerContext,
   stationId: string,
   readings: readonly unknown[],
-  snapshots = new Map<string, StationSnapshot>(),
+  appendState = createAppendState(context),
 ): Promise<IngestResult> {
   const { samples, rejectedReadings } = parseReadingBatch(readings, context.clock.now());
   if (samples.length === 0) return { acceptedCount: 0, duplicateCount: 0, rejectedReadings };
 
   const { snapshot, acceptedCount } =
-    (await appendSamples(context, snapshots.get(stationId), samples)) ??
+    (await appendSamples(context, appendState, stationId, samples)) ??
     (await mergeSamples(context, stationId, samples));
-  snapshots.set(stationId, snapshot);
+  appendState.snapshots.set(stationId, snapshot);
   context.changeBus.publishStationChange(snapshot.station.districtId, stationId);
   return {
     acceptedCount,

@@ -10,9 +10,10 @@ export const ROLLUP_UPSERTS = `upserted_hours AS (
       (station_id, start_at, flow_count, flow_sum, flow_min, flow_max, level_count, level_sum, level_min, level_max)
     SELECT station.id, to_timestamp(start_ms / 1000),
       flow_count, flow_sum, flow_min, flow_max, level_count, level_sum, level_min, level_max
-    FROM station, json_to_recordset($2) AS increment(start_ms float8,
+    FROM station, json_to_recordset($1) AS increment(station_id uuid, start_ms float8,
       flow_count int, flow_sum float8, flow_min float8, flow_max float8,
       level_count int, level_sum float8, level_min float8, level_max float8)
+    WHERE station_id = station.id
     ON CONFLICT (station_id, start_at) DO UPDATE SET
       flow_count = stored.flow_count + excluded.flow_count,
       flow_sum = stored.flow_sum + excluded.flow_sum,
@@ -26,8 +27,9 @@ export const ROLLUP_UPSERTS = `upserted_hours AS (
     INSERT INTO usage_days AS stored
       (station_id, date, first_flow_at, covered_ms, exact_volume_m3, reverse_volume_m3)
     SELECT station.id, date, to_timestamp(first_flow_ms / 1000), covered_ms, volume_m3, reverse_volume_m3
-    FROM station, json_to_recordset($3) AS increment(
+    FROM station, json_to_recordset($2) AS increment(station_id uuid,
       date date, first_flow_ms float8, covered_ms int, volume_m3 numeric, reverse_volume_m3 numeric)
+    WHERE station_id = station.id
     ON CONFLICT (station_id, date) DO UPDATE SET
       first_flow_at = least(stored.first_flow_at, excluded.first_flow_at),
       covered_ms = stored.covered_ms + excluded.covered_ms,
@@ -35,27 +37,35 @@ export const ROLLUP_UPSERTS = `upserted_hours AS (
       reverse_volume_m3 = stored.reverse_volume_m3 + excluded.reverse_volume_m3
   )`;
 
-/** Returns $1 to $3 of a statement that contains `ROLLUP_UPSERTS`. */
-export function getRollupParameters(stationId: string, { hours, days }: RollupIncrements): string[] {
-  const hourRecords = hours.map(({ startMs, flow, level }) => ({
-    start_ms: startMs,
-    flow_count: flow.count,
-    flow_sum: flow.sum,
-    flow_min: flow.min,
-    flow_max: flow.max,
-    level_count: level.count,
-    level_sum: level.sum,
-    level_min: level.min,
-    level_max: level.max,
-  }));
-  const dayRecords = days.map((day) => ({
-    date: day.date,
-    first_flow_ms: day.firstFlowMs,
-    covered_ms: day.coveredMs,
-    volume_m3: `${day.volumeNl}e-12`,
-    reverse_volume_m3: `${day.reverseVolumeNl}e-12`,
-  }));
-  return [stationId, JSON.stringify(hourRecords), JSON.stringify(dayRecords)];
+/** Returns $1 and $2 of a statement that contains `ROLLUP_UPSERTS`. */
+export function getRollupParameters(
+  entries: readonly { station: { id: string }; increments: RollupIncrements }[],
+): string[] {
+  const hourRecords = entries.flatMap(({ station, increments }) =>
+    increments.hours.map(({ startMs, flow, level }) => ({
+      station_id: station.id,
+      start_ms: startMs,
+      flow_count: flow.count,
+      flow_sum: flow.sum,
+      flow_min: flow.min,
+      flow_max: flow.max,
+      level_count: level.count,
+      level_sum: level.sum,
+      level_min: level.min,
+      level_max: level.max,
+    })),
+  );
+  const dayRecords = entries.flatMap(({ station, increments }) =>
+    increments.days.map((day) => ({
+      station_id: station.id,
+      date: day.date,
+      first_flow_ms: day.firstFlowMs,
+      covered_ms: day.coveredMs,
+      volume_m3: `${day.volumeNl}e-12`,
+      reverse_volume_m3: `${day.reverseVolumeNl}e-12`,
+    })),
+  );
+  return [JSON.stringify(hourRecords), JSON.stringify(dayRecords)];
 }
 
 export async function addRollupIncrements(
@@ -63,10 +73,10 @@ export async function addRollupIncrements(
   stationId: string,
   increments: RollupIncrements,
 ): Promise<void> {
-  await tx.$client.query(
-    `WITH station AS (SELECT $1::uuid AS id), ${ROLLUP_UPSERTS} SELECT`,
-    getRollupParameters(stationId, increments),
-  );
+  await tx.$client.query(`WITH station AS (SELECT $3::uuid AS id), ${ROLLUP_UPSERTS} SELECT`, [
+    ...getRollupParameters([{ station: { id: stationId }, increments }]),
+    stationId,
+  ]);
 }
 
 export async function deleteRollups(tx: Transaction, stationId: string): Promise<void> {

@@ -4,6 +4,8 @@ import { expect } from 'vitest';
 import { createApiClient } from '../../../test/apiClient';
 import { test } from '../../../test/fixtures';
 import { createReadings, sendReadings } from '../../../test/readingFixtures';
+import { createAppendState } from '../readings/ingest';
+import { ingestReadings } from '../readings/service';
 
 /** Compares the station's rollups with an independent calculation in SQL from its stored readings. */
 async function expectRollupsToMatchReadings(server, station, timeZone) {
@@ -178,4 +180,33 @@ test('appended readings follow what another instance or a time zone change wrote
   }
   expect(await server.query('SELECT FROM readings')).toHaveLength(readings.length);
   await expectRollupsToMatchReadings(server, station, 'Asia/Kolkata');
+});
+
+test('writes that share a statement keep their own readings, also if one is stale or repeated', async ({
+  server,
+  district,
+}) => {
+  const stations = await Promise.all([0, 1, 2].map(() => district.addStation()));
+  const appendState = createAppendState(server.context);
+  for (const hour of [10, 11, 12]) {
+    await district.admin.patch(stations[hour - 10].path, { levelMax: hour });
+    const results = await Promise.all(
+      [0, 1, 2, 0].map((index) => {
+        const readings = createReadings(
+          `2027-07-10T${hour}:00Z`,
+          `2027-07-10T${hour}:59Z`,
+          { flowM3s: index },
+          10 * (index + 1),
+        );
+        return ingestReadings(server.context, stations[index].id, readings, appendState);
+      }),
+    );
+    expect(results.map(({ acceptedCount }) => acceptedCount).sort()).toEqual([0, 2, 3, 6]);
+  }
+  for (const [index, station] of stations.entries()) {
+    expect(
+      await server.query('SELECT DISTINCT flow_m3s FROM readings WHERE station_id = $1', [station.id]),
+    ).toEqual([{ flow_m3s: index }]);
+    await expectRollupsToMatchReadings(server, station, 'UTC');
+  }
 });
