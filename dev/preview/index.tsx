@@ -14,6 +14,12 @@ setApiUrl(
 );
 // Hides inactive tabs, as on a phone.
 enableScreens();
+// A phone keeps a covered screen's layout. With `display: none`, its lists would measure zero and render every row.
+document.head.append(
+  Object.assign(document.createElement('style'), {
+    textContent: '#root div[style*="display: none"] { display: flex !important; visibility: hidden; }',
+  }),
+);
 
 if (window.innerWidth >= MIN_WORKBENCH_WIDTH) {
   registerRootComponent(Workbench);

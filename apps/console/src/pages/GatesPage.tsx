@@ -1,5 +1,5 @@
-import { getGateBadge } from '@headgate/theme';
 import { formatNumber, type Gate } from '@headgate/domain';
+import { getGateBadge } from '@headgate/theme';
 import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { GateDialog } from '@/components/gates/GateDialog';

@@ -1,4 +1,3 @@
-import { statusBadges } from '@headgate/theme';
 import {
   getStationMetrics,
   metricDefinitions,
@@ -7,6 +6,7 @@ import {
   stationKindLabels,
   stationStatuses,
 } from '@headgate/domain';
+import { statusBadges } from '@headgate/theme';
 import { Waves, WifiOff } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { PageHeader } from '@/components/layout/PageHeader';

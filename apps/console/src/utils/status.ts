@@ -1,5 +1,5 @@
-import { statusBadges } from '@headgate/theme';
 import { type Camera, capitalizeText, formatAge } from '@headgate/domain';
+import { statusBadges } from '@headgate/theme';
 import type { BadgeProps } from '@/components/ui/Badge';
 import { getServerTimeMs } from '@/services/apiClient';
 

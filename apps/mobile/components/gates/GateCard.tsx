@@ -1,5 +1,5 @@
-import { getGateBadge } from '@headgate/theme';
 import { formatAge, formatNumber, type Gate, getStationMetrics } from '@headgate/domain';
+import { getGateBadge } from '@headgate/theme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GateScheduleNotice } from '@/components/dispatch/GateSchedule';

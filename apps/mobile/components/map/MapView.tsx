@@ -1,5 +1,3 @@
-import { useStore } from '@/utils/store';
-import { isOfflineStore } from '@/services/connection';
 import type { Coordinates, Position, Track } from '@headgate/domain';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, type Ref, useEffect, useImperativeHandle } from 'react';
@@ -7,7 +5,9 @@ import { useAdapters } from '@/contexts/AdaptersContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useWebViewChannel } from '@/hooks/useWebViewChannel';
 import { getApiUrl } from '@/services/apiClient';
+import { isOfflineStore } from '@/services/connection';
 import { fetchTileMetadata } from '@/services/stationApi';
+import { useStore } from '@/utils/store';
 import { mapPageHtml } from '@/webviews/generated/map';
 import type { MapHostMessage, MapOrderPoint, MapPageMessage, MapSite } from '@/webviews/map/protocol';
 

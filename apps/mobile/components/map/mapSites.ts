@@ -1,5 +1,5 @@
-import { getGateBadge, statusBadges } from '@headgate/theme';
 import { formatNumber, formatPercent, type Gate, metricDefinitions, type Station } from '@headgate/domain';
+import { getGateBadge, statusBadges } from '@headgate/theme';
 import { describeGatePosition } from '@/components/gates/gateStatus';
 import { getLeadingMetric } from '@/components/stations/stationStatus';
 import { groupBy } from '@/utils/collections';

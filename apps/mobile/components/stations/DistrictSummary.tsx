@@ -1,5 +1,5 @@
-import { statusBadges } from '@headgate/theme';
 import { formatNumber, type Station, sumDeliveredFlow } from '@headgate/domain';
+import { statusBadges } from '@headgate/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Quantity } from '@/components/ui/Quantity';

@@ -1,5 +1,5 @@
-import { getMetricTone } from '@headgate/theme';
 import { formatNumber, type Metric, metricDefinitions, type Station } from '@headgate/domain';
+import { getMetricTone } from '@headgate/theme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Quantity } from '@/components/ui/Quantity';

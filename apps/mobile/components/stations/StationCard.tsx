@@ -1,5 +1,5 @@
-import { statusBadges } from '@headgate/theme';
 import { getStationMetrics, type Station, stationKindLabels } from '@headgate/domain';
+import { statusBadges } from '@headgate/theme';
 import type { ReactNode } from 'react';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { Row } from '@/components/ui/Stack';

@@ -1,5 +1,5 @@
-import { getGateBadge } from '@headgate/theme';
 import { compareByName, type Station } from '@headgate/domain';
+import { getGateBadge } from '@headgate/theme';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';

@@ -1,4 +1,3 @@
-import { statusBadges } from '@headgate/theme';
 import {
   compareByName,
   createSearchMatcher,
@@ -7,6 +6,7 @@ import {
   type StationStatus,
   toLocalDate,
 } from '@headgate/domain';
+import { statusBadges } from '@headgate/theme';
 import { FlashList } from '@shopify/flash-list';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';

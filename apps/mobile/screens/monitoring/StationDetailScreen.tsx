@@ -1,5 +1,5 @@
-import { statusBadges } from '@headgate/theme';
 import { getStationMetrics, stationKindLabels } from '@headgate/domain';
+import { statusBadges } from '@headgate/theme';
 import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
-import { statusBadges } from '@headgate/theme';
 import { formatNumber } from '@headgate/domain';
+import { statusBadges } from '@headgate/theme';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { Quantity } from '@/components/ui/Quantity';

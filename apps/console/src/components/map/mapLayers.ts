@@ -1,5 +1,5 @@
-import { statusBadges } from '@headgate/theme';
 import type { Coordinates, Station } from '@headgate/domain';
+import { statusBadges } from '@headgate/theme';
 import * as L from 'leaflet';
 import { getToneStyle } from '@/theme/theme';
 import classes from './StationMap.module.css';

@@ -1,5 +1,5 @@
-import { statusBadges } from '@headgate/theme';
 import { formatNumber, getStationMetrics, metricDefinitions, type Station } from '@headgate/domain';
+import { statusBadges } from '@headgate/theme';
 import { SimpleGrid, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/Badge';

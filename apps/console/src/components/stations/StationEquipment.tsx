@@ -1,5 +1,5 @@
-import { getGateBadge } from '@headgate/theme';
 import { type Camera, compareByName, formatPercent, type Gate } from '@headgate/domain';
+import { getGateBadge } from '@headgate/theme';
 import { Text } from '@mantine/core';
 import { Video } from 'lucide-react';
 import type { ReactNode } from 'react';
