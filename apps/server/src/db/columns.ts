@@ -1,5 +1,6 @@
 import { toIsoString } from '@headgate/domain';
 import { customType } from 'drizzle-orm/pg-core';
+import pg from 'pg';
 
 /** Rearranges PostgreSQL's `2027-07-13 09:00:00.12+00`, which is several times faster than going through `Date`. */
 function parseTimestamp(text: string): string {
@@ -13,3 +14,7 @@ export const instant = customType<{ data: string; driverData: string }>({
   toDriver: toIsoString,
   fromDriver: parseTimestamp,
 });
+
+/** The `types` option with which a driver query also returns instants as ISO 8601 strings. */
+export const instantTypes = new pg.TypeOverrides();
+instantTypes.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseTimestamp);

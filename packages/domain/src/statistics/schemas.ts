@@ -81,7 +81,6 @@ const usageBucketSchema = meteredVolumeSchema.extend({
   fee: z.string().optional(),
   feeRatePerM3: z.string().optional(),
 });
-export type UsageBucket = z.infer<typeof usageBucketSchema>;
 
 export const usageSchema = z.object({
   period: z.string(),

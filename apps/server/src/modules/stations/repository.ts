@@ -1,39 +1,53 @@
-import { toIsoString } from '@headgate/domain';
-import { and, eq, getTableColumns, inArray, isNull, lte, type SQL, sql } from 'drizzle-orm';
+import { type Station, toIsoString } from '@headgate/domain';
+import { and, eq, isNull, lte, type SQL, sql } from 'drizzle-orm';
 import { type Database, getSingleRow, type Transaction } from '../../db/client';
+import { instantTypes } from '../../db/columns';
 import { deviceKeys, serverUptime, stations } from '../../db/schema/stations';
 import { requireFound } from '../../errors';
 import type { DistrictResourceKey } from '../../plugins/authorization';
 
 export type StationRow = typeof stations.$inferSelect;
-export type StationView = Pick<StationRow, keyof typeof viewColumns> & { hasDeviceKey: boolean };
-
-const { lastContactAt, nextEvaluationAt, conditionKeys, archivedAt, ...viewColumns } =
-  getTableColumns(stations);
+export type StationView = Omit<Station, 'status' | 'lastReadingAt'>;
 
 function matchStation({ districtId, id }: DistrictResourceKey): SQL | undefined {
   return and(eq(stations.id, id), eq(stations.districtId, districtId), isNull(stations.archivedAt));
 }
 
-function selectStations(db: Database, condition: SQL | undefined): Promise<StationView[]> {
-  return db
-    .select({ ...viewColumns, hasDeviceKey: sql<boolean>`${deviceKeys.stationId} IS NOT NULL` })
-    .from(stations)
-    .leftJoin(deviceKeys, eq(deviceKeys.stationId, stations.id))
-    .where(and(condition, isNull(stations.archivedAt)))
-    .orderBy(stations.name, stations.id);
+const viewConditions = {
+  district: 'district_id = $1',
+  ids: 'id = ANY($1)',
+  key: 'district_id = $1 AND id = $2',
+};
+
+/** Every phone loads the whole list at each connect, so it skips the query builder's row mapping. */
+async function selectStations(
+  db: Database,
+  conditionName: keyof typeof viewConditions,
+  values: unknown[],
+): Promise<StationView[]> {
+  const { rows } = await db.$client.query<StationView>({
+    name: `select_stations_by_${conditionName}`,
+    text: `SELECT id, district_id AS "districtId", name, lat, lng, kind, billable,
+        flow_m3s AS "flowM3s", flow_at AS "flowAt", flow_max AS "flowMax",
+        level_m AS "levelM", level_at AS "levelAt", level_max AS "levelMax", key_hash IS NOT NULL AS "hasDeviceKey"
+      FROM stations LEFT JOIN device_keys ON station_id = id
+      WHERE ${viewConditions[conditionName]} AND archived_at IS NULL ORDER BY name, id`,
+    values,
+    types: instantTypes,
+  });
+  return rows;
 }
 
 export function listDistrictStations(db: Database, districtId: string): Promise<StationView[]> {
-  return selectStations(db, eq(stations.districtId, districtId));
+  return selectStations(db, 'district', [districtId]);
 }
 
 export function listStationsByIds(db: Database, ids: string[]): Promise<StationView[]> {
-  return selectStations(db, inArray(stations.id, ids));
+  return selectStations(db, 'ids', [ids]);
 }
 
 export async function getStationView(db: Database, key: DistrictResourceKey): Promise<StationView> {
-  const [row] = await selectStations(db, matchStation(key));
+  const [row] = await selectStations(db, 'key', [key.districtId, key.id]);
   return requireFound(row, 'station', key.id);
 }
 
