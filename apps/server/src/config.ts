@@ -4,7 +4,7 @@ import * as z from 'zod';
 
 // Relative to this file and to dist/main.js, which are at the same depth.
 export const MIGRATION_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
-export const CONSOLE_DIRECTORY = fileURLToPath(new URL('../../console/dist', import.meta.url));
+const CONSOLE_DIRECTORY = fileURLToPath(new URL('../../console/dist', import.meta.url));
 
 export interface ServerConfig {
   databaseUrl: string;
@@ -14,6 +14,7 @@ export interface ServerConfig {
   port: number;
   trustProxy: boolean | string;
   logLevel: string;
+  consoleDirectory: string;
   mediaDirectory: string;
   tileDirectory: string | undefined;
   tileAttribution: string;
@@ -63,6 +64,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv): ServerConfig {
     port: variables.PORT,
     trustProxy: variables.TRUST_PROXY,
     logLevel: variables.LOG_LEVEL,
+    consoleDirectory: CONSOLE_DIRECTORY,
     mediaDirectory: resolve(variables.MEDIA_DIRECTORY),
     tileDirectory: variables.TILE_DIRECTORY,
     tileAttribution: variables.TILE_ATTRIBUTION,

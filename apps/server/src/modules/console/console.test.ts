@@ -1,25 +1,23 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { beforeEach, expect, vi } from 'vitest';
-import { matchError, test } from '../../../test/fixtures';
-import { CONSOLE_DIRECTORY } from '../../config';
-
-vi.mock('../../config', async (importOriginal) => {
-  const { tmpdir } = await import('node:os');
-  return {
-    ...(await importOriginal()),
-    CONSOLE_DIRECTORY: `${tmpdir()}/headgate-console-${crypto.randomUUID()}`,
-  };
-});
+import { expect } from 'vitest';
+import { test as baseTest, matchError } from '../../../test/fixtures';
 
 const INDEX_HTML = '<!doctype html><title>Headgate</title>';
-const removeBuild = () => rm(CONSOLE_DIRECTORY, { recursive: true, force: true });
 
-beforeEach(async () => {
-  await mkdir(join(CONSOLE_DIRECTORY, 'assets'), { recursive: true });
-  await writeFile(join(CONSOLE_DIRECTORY, 'index.html'), INDEX_HTML);
-  await writeFile(join(CONSOLE_DIRECTORY, 'assets/index-1a2b.js'), 'export {};');
-  return removeBuild;
+const test = baseTest.extend({
+  buildDirectory: [
+    async ({ server }, provide) => {
+      const { config } = server.context;
+      // The media directory is temporary, and is deleted with the server.
+      config.consoleDirectory = join(config.mediaDirectory, 'console');
+      await mkdir(join(config.consoleDirectory, 'assets'), { recursive: true });
+      await writeFile(join(config.consoleDirectory, 'index.html'), INDEX_HTML);
+      await writeFile(join(config.consoleDirectory, 'assets/index-1a2b.js'), 'export {};');
+      await provide(config.consoleDirectory);
+    },
+    { auto: true },
+  ],
 });
 
 test('the root and deep links lead to the page, which is revalidated on every load', async ({ server }) => {
@@ -47,8 +45,11 @@ test('a malformed asset name is a client error', async ({ server }) => {
   }
 });
 
-test('without a build the server starts, and /admin names the missing step', async ({ server }) => {
-  await removeBuild();
+test('without a build the server starts, and /admin names the missing step', async ({
+  server,
+  buildDirectory,
+}) => {
+  await rm(buildDirectory, { recursive: true });
   await server.restartAt(server.clock.now());
   const response = await server.anonymous.request('GET', '/admin/');
   expect(response).toMatchObject(matchError(404, 'NOT_FOUND'));

@@ -1,7 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
-import { CONSOLE_DIRECTORY } from '../../config';
 import type { ServerModule } from '../../context';
 import { ApiError } from '../../errors';
 
@@ -9,7 +8,7 @@ import { ApiError } from '../../errors';
 const routeOptions = { config: { access: 'public' }, logLevel: 'warn', schema: { hide: true } } as const;
 
 export const consoleModule: ServerModule = {
-  async registerRoutes(app) {
+  async registerRoutes(app, { config }) {
     // The plugin's own routes cannot declare `config.access`.
     await app.register(fastifyStatic, { serve: false });
 
@@ -18,16 +17,19 @@ export const consoleModule: ServerModule = {
 
     // Asset names contain a hash of their content.
     app.get<{ Params: { fileName: string } }>('/admin/assets/:fileName', routeOptions, ({ params }, reply) =>
-      reply.sendFile(params.fileName, join(CONSOLE_DIRECTORY, 'assets'), { immutable: true, maxAge: '1y' }),
+      reply.sendFile(params.fileName, join(config.consoleDirectory, 'assets'), {
+        immutable: true,
+        maxAge: '1y',
+      }),
     );
 
     // Every other path is a route of the single-page app.
     app.get('/admin/*', routeOptions, (_request, reply) => {
-      if (!existsSync(CONSOLE_DIRECTORY))
+      if (!existsSync(config.consoleDirectory))
         throw new ApiError('NOT_FOUND', 'the console is not built; run `npm run build`');
       return reply
         .header('cache-control', 'no-cache')
-        .sendFile('index.html', CONSOLE_DIRECTORY, { cacheControl: false });
+        .sendFile('index.html', config.consoleDirectory, { cacheControl: false });
     });
   },
 };

@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 import { test } from '../../../test/dispatchFixtures';
-import { matchError } from '../../../test/fixtures';
+import { getTestInstant, matchError } from '../../../test/fixtures';
 
 const CLOSE_AT_END = { endAction: 'close' };
 
