@@ -1,9 +1,17 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { timeoutManager } from '@tanstack/react-query';
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  isHiddenFromAccessibility,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import * as SecureStore from 'expo-secure-store';
+import { LineChart } from 'react-native-gifted-charts';
 import { api } from '@/services/apiClient';
 import { DEMO_PASSWORD, demoAccounts } from '../../../dev/accounts';
 import { sendNodeRequest } from './support/httpAdapter';
@@ -40,6 +48,8 @@ jest.mock('expo-location', () => ({
     return { remove: jest.fn() };
   },
 }));
+// A frozen tab is suspended indefinitely, and `act` can retry a suspended tree without end.
+jest.mock('react-freeze', () => ({ Freeze: ({ children }) => children }));
 jest.mock('react-native-sse');
 jest.mock('react-native-webview', () => ({
   WebView({ ref, ...props }) {
@@ -105,9 +115,10 @@ const expectText = async (text) => expect((await screen.findAllByText(text))[0])
 /** Jest has no layout pass, and charts and the video frame render only once they know their size. */
 function layOutViews() {
   const layout = { x: 0, y: 0, width: 358, height: 400 };
-  for (const view of screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.onLayout)) {
-    act(() => void view.props.onLayout({ nativeEvent: { layout } }));
-  }
+  const views = screen.UNSAFE_root.findAll(
+    (view) => view.type === 'View' && view.props.onLayout && !isHiddenFromAccessibility(view),
+  );
+  act(() => views.forEach(({ props }) => props.onLayout({ nativeEvent: { layout } })));
 }
 
 /** Renders the component that the production entry point registers, with its native adapters. */
@@ -166,6 +177,7 @@ test('map, statistics, event and work order screens', async () => {
   await pressLabel('Statistics');
   await expectText('Daily average');
   layOutViews();
+  expect(screen.UNSAFE_getAllByType(LineChart).length).toBe(1);
   await pressLabel('Water use and fees');
   await expectText('Total');
   layOutViews();
