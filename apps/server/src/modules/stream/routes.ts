@@ -9,7 +9,12 @@ const HEARTBEAT_INTERVAL_MS = 15 * SECOND_MS;
 /** A client that is further behind is disconnected, which bounds the memory that a stalled phone holds. */
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 
-function createStreamClient({ sse, raw }: FastifyReply, actor: Actor, districtId: string): StreamClient {
+function createStreamClient(
+  { sse, raw }: FastifyReply,
+  actor: Actor,
+  districtId: string,
+  shutdownSignal: AbortSignal,
+): StreamClient {
   // Each send under backpressure adds a `drain` listener.
   raw.setMaxListeners(0);
   return {
@@ -23,7 +28,8 @@ function createStreamClient({ sse, raw }: FastifyReply, actor: Actor, districtId
     close() {
       const { socket } = raw;
       sse.close();
-      socket?.end();
+      // At any other time, the client may already be reusing the connection for its next request.
+      if (shutdownSignal.aborted) socket?.end();
     },
   };
 }
@@ -55,7 +61,7 @@ export function createStreamModule(featureModules: readonly ServerModule[]): Ser
         async ({ actor, params }, reply) => {
           // The client may have left, or shutdown begun, during authorization.
           if (reply.raw.destroyed || context.shutdownSignal.aborted) return reply.code(503).send();
-          const client = createStreamClient(reply, actor, params.districtId);
+          const client = createStreamClient(reply, actor, params.districtId, context.shutdownSignal);
           const heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS, client);
           hub.clients.add(client);
           reply.hijack();
