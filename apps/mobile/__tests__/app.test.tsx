@@ -75,6 +75,14 @@ timeoutManager.setTimeoutProvider({
   clearInterval,
 });
 
+// Not a Jest spy, which the testing library would take for fake timers.
+const startTimer = setTimeout;
+const timers = [];
+globalThis.setTimeout = (...parameters) => {
+  timers.push(startTimer(...parameters));
+  return timers.at(-1);
+};
+
 let serverProcess;
 let consoleProblems;
 
@@ -86,6 +94,8 @@ beforeAll(async () => {
 });
 
 afterAll(() => {
+  // gifted-charts leaves timers that would fire during the next test file.
+  for (const timer of timers) clearTimeout(timer);
   serverProcess.disconnect();
   return once(serverProcess, 'exit');
 });
