@@ -1,4 +1,4 @@
-import { formatCount } from '@headgate/domain';
+import { formatCount, formatShortTime } from '@headgate/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { ListCard } from '@/components/ui/ListCard';
@@ -9,7 +9,6 @@ import { useGates } from '@/hooks/useGates';
 import { useNow } from '@/hooks/useNow';
 import { useDispatchSummary } from '@/hooks/usePlans';
 import { useAppNavigation } from '@/navigation/types';
-import { formatShortTime } from './planText';
 
 export function DispatchSummaryRow(): ReactNode {
   const navigation = useAppNavigation();

@@ -1,16 +1,17 @@
 import {
+  addLocalDays,
   type DispatchPlan,
   findNextFreeInterval,
   formatCount,
   formatDay,
   formatLocalDate,
+  formatShortTime,
   getDateRangeInterval,
   getDayDifference,
+  getDayStartMs,
   type Interval,
   type PlanCandidate,
   toLocalDate,
-  addLocalDays,
-  getDayStartMs,
 } from '@headgate/domain';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
@@ -19,7 +20,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useDistrict } from '@/contexts/SessionContext';
 import { PlanLane } from './PlanLane';
-import { formatInterval, formatShortTime } from './planText';
+import { formatInterval } from './planText';
 import { TimeAxis } from './TimeAxis';
 import { getTimelinePeriod, type TimelinePeriod } from './timeline';
 

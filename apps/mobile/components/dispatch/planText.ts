@@ -7,18 +7,13 @@ import {
   type EndAction,
   findNextMovement,
   formatDayTime,
+  formatShortTime,
   formatTime,
   formatTimeOnDay,
   type Gate,
-  type Instant,
   type Interval,
   toLocalDate,
 } from '@headgate/domain';
-
-/** Formats `13:00` for today, and otherwise `13:00 tomorrow` or `13:00 on Tue 13 Jul`. */
-export function formatShortTime(instant: Instant, nowMs: number, timeZone: string): string {
-  return formatTimeOnDay(instant, nowMs, timeZone).replace(' today', '');
-}
 
 /** Formats `06:00 – 13:00`, and names the days that `contextDate` and the start do not imply. */
 export function formatInterval(

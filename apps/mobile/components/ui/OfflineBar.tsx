@@ -1,4 +1,4 @@
-import { formatTimeOnDay } from '@headgate/domain';
+import { formatShortTime } from '@headgate/domain';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
@@ -19,10 +19,7 @@ export function OfflineBar({ query: { dataUpdatedAt, isError } }: OfflineBarProp
   const { timeZone } = useDistrict();
   const isOffline = useStore(isOfflineStore);
   if (dataUpdatedAt === 0 || !(isOffline || isError)) return null;
-  const time = formatTimeOnDay(getServerTimeMs(dataUpdatedAt), getServerTimeMs(), timeZone).replace(
-    ' today',
-    '',
-  );
+  const time = formatShortTime(getServerTimeMs(dataUpdatedAt), getServerTimeMs(), timeZone);
   return (
     <Notice
       tone="warning"

@@ -13,12 +13,11 @@ interface PeriodStepperProps {
   /** `day`, `week` and so on, for the buttons' labels. */
   unitName: string;
   onStep: (direction: -1 | 1) => void;
-  isLatest?: boolean;
   /** Offered under the title while another period than the current one is shown. */
   onReset?: (() => void) | undefined;
 }
 
-export function PeriodStepper({ title, unitName, onStep, isLatest, onReset }: PeriodStepperProps): ReactNode {
+export function PeriodStepper({ title, unitName, onStep, onReset }: PeriodStepperProps): ReactNode {
   const { colors } = useTheme();
   const titleText = <Text variant="label">{title}</Text>;
   return (
@@ -36,12 +35,7 @@ export function PeriodStepper({ title, unitName, onStep, isLatest, onReset }: Pe
       ) : (
         titleText
       )}
-      <Touchable
-        aria-label={`Next ${unitName}`}
-        disabled={isLatest}
-        style={styles.button}
-        onPress={() => onStep(1)}
-      >
+      <Touchable aria-label={`Next ${unitName}`} style={styles.button} onPress={() => onStep(1)}>
         <ChevronRight size={20} color={colors.textSecondary} />
       </Touchable>
     </Row>

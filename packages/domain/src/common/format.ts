@@ -81,6 +81,11 @@ export function formatTimeOnDay(instant: Instant, now: Instant, timeZone: string
   return `${time} ${getRelativeDayName(date, today)?.toLowerCase() ?? `on ${formatDay(date, today)}`}`;
 }
 
+/** Formats `13:00` for today, and otherwise `13:00 tomorrow` or `13:00 on Tue 13 Jul`. */
+export function formatShortTime(instant: Instant, nowMs: number, timeZone: string): string {
+  return formatTimeOnDay(instant, nowMs, timeZone).replace(' today', '');
+}
+
 /** Formats the two most significant units, for example `3 h 20 min` or `2 d 4 h`; seconds round up. */
 export function formatDuration(durationMs: number): string {
   const roundedMs = Math.ceil(durationMs / MINUTE_MS) * MINUTE_MS;
