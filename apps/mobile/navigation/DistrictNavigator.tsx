@@ -4,6 +4,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useState } from 'react';
 import { PermissionPrompt } from '@/components/events/PermissionPrompt';
 import { InspectionRuntime } from '@/components/inspection/InspectionRuntime';
@@ -16,20 +17,29 @@ import { DispatchScreen } from '@/screens/dispatch/DispatchScreen';
 import { PlanDetailScreen } from '@/screens/dispatch/PlanDetailScreen';
 import { PlanFormScreen } from '@/screens/dispatch/PlanFormScreen';
 import { EventDetailScreen } from '@/screens/events/EventDetailScreen';
+import { CheckInScreen } from '@/screens/inspection/CheckInScreen';
+import { OrderDetailScreen } from '@/screens/inspection/OrderDetailScreen';
+import { OrderFormScreen } from '@/screens/inspection/OrderFormScreen';
+import { OrderMapScreen } from '@/screens/inspection/OrderMapScreen';
 import { GateDetailScreen } from '@/screens/monitoring/GateDetailScreen';
 import { StationDetailScreen } from '@/screens/monitoring/StationDetailScreen';
 import { StationFormScreen } from '@/screens/monitoring/StationFormScreen';
 import { WaterUseScreen } from '@/screens/statistics/WaterUseScreen';
-import { useInspectionRoutes } from './inspectionRoutes';
-import { Stack } from './stack';
+import { CameraScreen } from '@/screens/video/CameraScreen';
+import { CamerasScreen } from '@/screens/video/CamerasScreen';
 import { TabNavigator } from './TabNavigator';
 import type { StackParams } from './types';
-import { useVideoRoutes } from './videoRoutes';
 
+const Stack = createNativeStackNavigator<StackParams>();
+
+/** A screen that the user's role does not permit is not registered, so a role change closes it. */
 export function DistrictNavigator(): ReactNode {
   const { scheme, colors } = useTheme();
   const canAdminister = usePermission('system:administer');
   const canManagePlans = usePermission('plan:manage');
+  const canReadOrders = usePermission('workOrder:read');
+  const canManageOrders = usePermission('workOrder:manage');
+  const canPerformOrders = usePermission('workOrder:perform');
   const navigationRef = useNavigationContainerRef<StackParams>();
   const [isNavigationReady, setIsNavigationReady] = useState(false);
   useLiveUpdates();
@@ -52,10 +62,14 @@ export function DistrictNavigator(): ReactNode {
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
         <Stack.Screen name="EventDetail" component={EventDetailScreen} />
         <Stack.Screen name="WaterUse" component={WaterUseScreen} />
+        <Stack.Screen name="Cameras" component={CamerasScreen} />
+        <Stack.Screen name="Camera" component={CameraScreen} />
         {canAdminister && <Stack.Screen name="StationForm" component={StationFormScreen} />}
         {canManagePlans && <Stack.Screen name="PlanForm" component={PlanFormScreen} />}
-        {useInspectionRoutes()}
-        {useVideoRoutes()}
+        {canReadOrders && <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />}
+        {canReadOrders && <Stack.Screen name="OrderMap" component={OrderMapScreen} />}
+        {canManageOrders && <Stack.Screen name="OrderForm" component={OrderFormScreen} />}
+        {canPerformOrders && <Stack.Screen name="CheckIn" component={CheckInScreen} />}
       </Stack.Navigator>
       <InspectionRuntime />
       <PermissionPrompt />

@@ -1,9 +1,8 @@
-import type { DispatchPlan, Interval } from '@headgate/domain';
+import type { DispatchPlan, Interval, WorkOrder } from '@headgate/domain';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { InspectionParams } from './inspectionRoutes';
-import type { VideoParams } from './videoRoutes';
+import type { CheckInDraft } from '@/services/checkInDraft';
 
 export type TabParams = {
   Home: undefined;
@@ -14,24 +13,29 @@ export type TabParams = {
   Me: undefined;
 };
 
-export type StackParams = InspectionParams &
-  VideoParams & {
-    Tabs: NavigatorScreenParams<TabParams> | undefined;
-    StationDetail: { stationId: string };
-    StationForm: { stationId: string } | undefined;
-    GateDetail: { gateId: string };
-    ChangePassword: undefined;
-    EventDetail: { eventId: string };
-    WaterUse: undefined;
-    Dispatch: { gateId: string } | undefined;
-    PlanDetail: { planId: string };
-    PlanForm:
-      | { mode: 'create'; gateId?: string | undefined; interval?: Interval }
-      | { mode: 'edit' | 'copy'; plan: DispatchPlan };
-  };
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  StationDetail: { stationId: string };
+  StationForm: { stationId: string } | undefined;
+  GateDetail: { gateId: string };
+  ChangePassword: undefined;
+  EventDetail: { eventId: string };
+  WaterUse: undefined;
+  Dispatch: { gateId: string } | undefined;
+  PlanDetail: { planId: string };
+  PlanForm:
+    | { mode: 'create'; gateId?: string | undefined; interval?: Interval }
+    | { mode: 'edit' | 'copy'; plan: DispatchPlan };
+  OrderDetail: { orderId: string };
+  OrderMap: { orderId: string };
+  OrderForm: { template: WorkOrder } | undefined;
+  CheckIn: CheckInDraft;
+  Cameras: { stationId: string } | undefined;
+  Camera: { cameraId: string };
+};
 
-export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
-export type TabScreenProps<Name extends keyof TabParams> = BottomTabScreenProps<TabParams, Name>;
+export type StackRouteProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+export type TabRouteProps<Name extends keyof TabParams> = BottomTabScreenProps<TabParams, Name>;
 
 export function useAppNavigation(): NativeStackNavigationProp<StackParams> {
   return useNavigation();

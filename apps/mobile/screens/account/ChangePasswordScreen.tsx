@@ -10,11 +10,11 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { showToast } from '@/components/ui/Toast';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import type { StackScreenProps } from '@/navigation/types';
+import type { StackRouteProps } from '@/navigation/types';
 import { changePassword } from '@/services/accountApi';
 import { getErrorBody } from '@/services/requestError';
 
-export function ChangePasswordScreen({ navigation }: StackScreenProps<'ChangePassword'>): ReactNode {
+export function ChangePasswordScreen({ navigation }: StackRouteProps<'ChangePassword'>): ReactNode {
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },

@@ -38,14 +38,14 @@ import { useDistrict, usePermission } from '@/contexts/SessionContext';
 import { useGates } from '@/hooks/useGates';
 import { useNow } from '@/hooks/useNow';
 import { useDispatchSummary, useLiveStatuses, usePlans } from '@/hooks/usePlans';
-import type { StackScreenProps } from '@/navigation/types';
+import type { StackRouteProps } from '@/navigation/types';
 
 const scaleOptions = [
   { value: 'day', label: 'Day' },
   { value: 'week', label: 'Week' },
 ] as const;
 
-export function DispatchScreen({ route, navigation }: StackScreenProps<'Dispatch'>): ReactNode {
+export function DispatchScreen({ route, navigation }: StackRouteProps<'Dispatch'>): ReactNode {
   const { timeZone } = useDistrict();
   const canManagePlans = usePermission('plan:manage');
   const [scale, setScale] = useState<TimelineScale>('day');

@@ -19,9 +19,9 @@ import { useDistrict, usePermission } from '@/contexts/SessionContext';
 import { useGate } from '@/hooks/useGates';
 import { useLiveStatuses, usePlan } from '@/hooks/usePlans';
 import { useStation } from '@/hooks/useStations';
-import type { StackScreenProps } from '@/navigation/types';
+import type { StackRouteProps } from '@/navigation/types';
 
-export function PlanDetailScreen({ route }: StackScreenProps<'PlanDetail'>): ReactNode {
+export function PlanDetailScreen({ route }: StackRouteProps<'PlanDetail'>): ReactNode {
   const { timeZone } = useDistrict();
   const canManagePlans = usePermission('plan:manage');
   const query = usePlan(route.params.planId);

@@ -31,7 +31,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useGate } from '@/hooks/useGates';
 import { useLiveStatuses, usePlans } from '@/hooks/usePlans';
 import { useSavePlan } from '@/hooks/useSavePlan';
-import type { StackScreenProps } from '@/navigation/types';
+import type { StackRouteProps } from '@/navigation/types';
 import { REQUEST_TIMEOUT_MS } from '@/services/apiClient';
 import { getErrorBody } from '@/services/requestError';
 import { getServerTimeMs } from '@/services/serverClock';
@@ -42,7 +42,7 @@ const endActionOptions = [
   { value: 'close', label: 'Close the gate' },
 ] as const;
 
-export function PlanFormScreen({ route: { params }, navigation }: StackScreenProps<'PlanForm'>): ReactNode {
+export function PlanFormScreen({ route: { params }, navigation }: StackRouteProps<'PlanForm'>): ReactNode {
   const { name: districtName, timeZone } = useDistrict();
   const [initialDraft] = useState(() => createPlanDraft(params, getServerTimeMs(), timeZone));
   const [from] = useState(() =>

@@ -14,7 +14,7 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
 import { useDistrict, usePermission } from '@/contexts/SessionContext';
 import { useAcknowledgeEvents, useEvent } from '@/hooks/useEvents';
-import type { StackScreenProps } from '@/navigation/types';
+import type { StackRouteProps } from '@/navigation/types';
 import { playOutcomeHaptic } from '@/utils/haptics';
 
 function AcknowledgeAction({ eventId }: { eventId: string }): ReactNode {
@@ -39,7 +39,7 @@ function AcknowledgeAction({ eventId }: { eventId: string }): ReactNode {
   );
 }
 
-export function EventDetailScreen({ route }: StackScreenProps<'EventDetail'>): ReactNode {
+export function EventDetailScreen({ route }: StackRouteProps<'EventDetail'>): ReactNode {
   const query = useEvent(route.params.eventId);
   const event = query.data;
   return (

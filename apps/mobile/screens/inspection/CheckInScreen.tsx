@@ -22,7 +22,7 @@ import { useAdapters } from '@/contexts/AdaptersContext';
 import { useDistrict, useProfile } from '@/contexts/SessionContext';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { requestFlush, useFieldWork } from '@/hooks/useFieldWork';
-import type { StackScreenProps } from '@/navigation/types';
+import type { StackRouteProps } from '@/navigation/types';
 import { pickDraftPhoto } from '@/services/checkInDraft';
 import { generateId } from '@/utils/ids';
 
@@ -31,7 +31,7 @@ const photoButtons = [
   { source: 'library', label: 'Choose photo', icon: Images },
 ] as const;
 
-export function CheckInScreen({ route: { params }, navigation }: StackScreenProps<'CheckIn'>): ReactNode {
+export function CheckInScreen({ route: { params }, navigation }: StackRouteProps<'CheckIn'>): ReactNode {
   const { districtId, workOrderId, stationId, pointName, distanceM } = params;
   const { atMs, ...position } = params.fix;
   const { photoPicker } = useAdapters();

@@ -33,7 +33,7 @@ import { useDistrict, usePermission } from '@/contexts/SessionContext';
 import { useNow } from '@/hooks/useNow';
 import { useOrderPoints, useOrderTrack } from '@/hooks/useOrderProgress';
 import { useOrder } from '@/hooks/useOrders';
-import { type StackScreenProps, useAppNavigation } from '@/navigation/types';
+import { type StackRouteProps, useAppNavigation } from '@/navigation/types';
 
 const MAP_HEIGHT_FRACTION = 0.31;
 
@@ -107,7 +107,7 @@ function LoadedOrder({ order, children }: PropsWithChildren<{ order: OrderDetail
   );
 }
 
-export function OrderDetailScreen({ route }: StackScreenProps<'OrderDetail'>): ReactNode {
+export function OrderDetailScreen({ route }: StackRouteProps<'OrderDetail'>): ReactNode {
   const query = useOrder(route.params.orderId);
   return query.data ? (
     <LoadedOrder key={query.data.id} order={query.data}>

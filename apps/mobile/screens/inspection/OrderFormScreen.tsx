@@ -24,7 +24,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { showToast } from '@/components/ui/Toast';
 import { useDistrict } from '@/contexts/SessionContext';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import type { StackScreenProps } from '@/navigation/types';
+import type { StackRouteProps } from '@/navigation/types';
 import { createOrder } from '@/services/orderApi';
 import { getServerTimeMs } from '@/services/serverClock';
 import { generateId } from '@/utils/ids';
@@ -45,7 +45,7 @@ function getDefaultDueAt(nowMs: number, timeZone: string): string {
   return toIsoString(resolveLocalDateTime({ date, time: DEFAULT_DUE_TIME }, timeZone)[0] ?? nowMs + DAY_MS);
 }
 
-export function OrderFormScreen({ route, navigation }: StackScreenProps<'OrderForm'>): ReactNode {
+export function OrderFormScreen({ route, navigation }: StackRouteProps<'OrderForm'>): ReactNode {
   const queryClient = useQueryClient();
   const district = useDistrict();
   const template = route.params?.template;

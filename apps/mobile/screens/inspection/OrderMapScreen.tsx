@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useOrderPoints, useOrderTrack } from '@/hooks/useOrderProgress';
 import { useOrder } from '@/hooks/useOrders';
 import { useBottomMargin } from '@/hooks/useScrollProps';
-import type { StackScreenProps } from '@/navigation/types';
+import type { StackRouteProps } from '@/navigation/types';
 
 function LargeMap({ order }: { order: OrderDetail }): ReactNode {
   const points = useOrderPoints(order);
@@ -28,7 +28,7 @@ function LargeMap({ order }: { order: OrderDetail }): ReactNode {
   );
 }
 
-export function OrderMapScreen({ route }: StackScreenProps<'OrderMap'>): ReactNode {
+export function OrderMapScreen({ route }: StackRouteProps<'OrderMap'>): ReactNode {
   const query = useOrder(route.params.orderId);
   return (
     <StackScreen title={query.data?.title ?? 'Work order'} subtitle="Points and track">

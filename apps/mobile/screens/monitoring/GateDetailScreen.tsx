@@ -18,12 +18,12 @@ import { Row } from '@/components/ui/Stack';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { usePermission } from '@/contexts/SessionContext';
 import { useGate } from '@/hooks/useGates';
-import type { StackScreenProps } from '@/navigation/types';
+import type { StackRouteProps } from '@/navigation/types';
 import { deleteGate } from '@/services/gateApi';
 
 const COMMAND_HISTORY_LENGTH = 20;
 
-export function GateDetailScreen({ route, navigation }: StackScreenProps<'GateDetail'>): ReactNode {
+export function GateDetailScreen({ route, navigation }: StackRouteProps<'GateDetail'>): ReactNode {
   const { gateId } = route.params;
   const queryClient = useQueryClient();
   const canAdminister = usePermission('system:administer');

@@ -20,7 +20,7 @@ import { createStyleHook } from '@/contexts/ThemeContext';
 import { useGates } from '@/hooks/useGates';
 import { useBottomInset } from '@/hooks/useScrollProps';
 import { useStations } from '@/hooks/useStations';
-import { type TabScreenProps, useAppNavigation } from '@/navigation/types';
+import { type TabRouteProps, useAppNavigation } from '@/navigation/types';
 import type { MapMarker, MapPageMessage } from '@/webviews/map/protocol';
 
 const markerFilters = {
@@ -30,7 +30,7 @@ const markerFilters = {
 } satisfies Record<string, (marker: MapMarker) => boolean>;
 type MarkerFilter = keyof typeof markerFilters;
 
-export function MapScreen({ route, navigation: { setParams } }: TabScreenProps<'Map'>): ReactNode {
+export function MapScreen({ route, navigation: { setParams } }: TabRouteProps<'Map'>): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const margins = { top: useTopMargin(), bottom: useBottomInset() };

@@ -19,9 +19,9 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { usePermission } from '@/contexts/SessionContext';
 import { useNow } from '@/hooks/useNow';
 import { useStation } from '@/hooks/useStations';
-import type { StackScreenProps } from '@/navigation/types';
+import type { StackRouteProps } from '@/navigation/types';
 
-export function StationDetailScreen({ route, navigation }: StackScreenProps<'StationDetail'>): ReactNode {
+export function StationDetailScreen({ route, navigation }: StackRouteProps<'StationDetail'>): ReactNode {
   const { stationId } = route.params;
   const canAdminister = usePermission('system:administer');
   const query = useStation(stationId);

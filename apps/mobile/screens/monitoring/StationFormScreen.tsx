@@ -28,13 +28,13 @@ import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useDistrict } from '@/contexts/SessionContext';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useStation } from '@/hooks/useStations';
-import type { StackScreenProps } from '@/navigation/types';
+import type { StackRouteProps } from '@/navigation/types';
 import { upsertCachedItems } from '@/services/liveCache';
 import { createStation, deleteStation, updateStation } from '@/services/stationApi';
 
 const kindOptions = stationKinds.map((value) => ({ value, label: stationKindLabels[value] }));
 
-export function StationFormScreen({ route, navigation }: StackScreenProps<'StationForm'>): ReactNode {
+export function StationFormScreen({ route, navigation }: StackRouteProps<'StationForm'>): ReactNode {
   const queryClient = useQueryClient();
   const district = useDistrict();
   const stationId = route.params?.stationId;

@@ -36,7 +36,7 @@ import { useDistrict } from '@/contexts/SessionContext';
 import { useNow } from '@/hooks/useNow';
 import { useStations } from '@/hooks/useStations';
 import { useStatistics } from '@/hooks/useStatistics';
-import { type TabScreenProps, useAppNavigation } from '@/navigation/types';
+import { type TabRouteProps, useAppNavigation } from '@/navigation/types';
 
 const NO_DATA_TITLE = 'No data for this range';
 const REPORT_HEIGHTS = [274, 200, 128];
@@ -49,7 +49,7 @@ const rangeOptions = [
 ] as const;
 const metricOptions = metrics.map((value) => ({ value, label: metricDefinitions[value].label }));
 
-export function StatisticsScreen({ route: { params } }: TabScreenProps<'Statistics'>): ReactNode {
+export function StatisticsScreen({ route: { params } }: TabRouteProps<'Statistics'>): ReactNode {
   const navigation = useAppNavigation();
   const today = toLocalDate(useNow(), useDistrict().timeZone);
   const [rangeChoice, setRangeChoice] = useState<RangeChoice>({

@@ -6,9 +6,9 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { CameraView } from '@/components/video/CameraView';
 import { useCameras } from '@/hooks/useCameras';
-import type { StackScreenProps } from '@/navigation/types';
+import type { StackRouteProps } from '@/navigation/types';
 
-export function CameraScreen({ route }: StackScreenProps<'Camera'>): ReactNode {
+export function CameraScreen({ route }: StackRouteProps<'Camera'>): ReactNode {
   const query = useCameras();
   const camera = query.data?.find(({ id }) => id === route.params.cameraId);
   if (camera) return <CameraView key={camera.id} camera={camera} />;

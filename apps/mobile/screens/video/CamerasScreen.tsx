@@ -15,7 +15,7 @@ import { CAMERA_CARD_HEIGHT, CameraCard } from '@/components/video/CameraCard';
 import { useCameras } from '@/hooks/useCameras';
 import { useScrollProps } from '@/hooks/useScrollProps';
 import { useStations } from '@/hooks/useStations';
-import type { StackScreenProps } from '@/navigation/types';
+import type { StackRouteProps } from '@/navigation/types';
 
 function summarizeCameras(cameras: readonly Camera[]): string | undefined {
   if (cameras.length === 0) return undefined;
@@ -23,7 +23,7 @@ function summarizeCameras(cameras: readonly Camera[]): string | undefined {
   return formatCount(cameras.length, 'camera') + (offlineCount > 0 ? ` · ${offlineCount} offline` : '');
 }
 
-export function CamerasScreen({ route }: StackScreenProps<'Cameras'>): ReactNode {
+export function CamerasScreen({ route }: StackRouteProps<'Cameras'>): ReactNode {
   const query = useCameras(route.params?.stationId);
   const stationNames = useStations((stations) =>
     Object.fromEntries(stations.map(({ id, name }) => [id, name])),
