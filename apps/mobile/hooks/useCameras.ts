@@ -9,6 +9,7 @@ import {
 import { useEffect } from 'react';
 import { useDistrict } from '@/contexts/SessionContext';
 import { fetchCameras, fetchSnapshotPage } from '@/services/cameraApi';
+import { flattenPages } from '@/utils/collections';
 
 /** Returns the cameras of one station or of the whole district, by name. */
 export function useCameras(stationId?: string): UseQueryResult<Camera[]> {
@@ -34,6 +35,6 @@ export function useSnapshots({ districtId, id, snapshotCount }: Camera): UseInfi
     queryFn: ({ pageParam }) => fetchSnapshotPage(id, pageParam),
     initialPageParam: null as string | null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    select: flattenPages,
   });
 }

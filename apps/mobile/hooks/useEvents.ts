@@ -16,14 +16,11 @@ import { useDistrict } from '@/contexts/SessionContext';
 import { acknowledgeEvents, fetchEvent, fetchEventPage, fetchEventSummary } from '@/services/eventApi';
 import { subscribeToStream } from '@/services/eventStream';
 import { getServerTimeMs } from '@/services/serverClock';
+import { flattenPages } from '@/utils/collections';
 
 const RECENT_EVENT_COUNT = 5;
 
 type EventPages = InfiniteData<Page<DistrictEvent>>;
-
-function flattenPages({ pages }: EventPages): DistrictEvent[] {
-  return pages.flatMap(({ items }) => items);
-}
 
 /** A preset's key has no dates, so that its cached pages are still found offline on the next day. */
 function getListKey(districtId: string, filter: EventFilter): QueryKey {

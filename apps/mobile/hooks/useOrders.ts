@@ -28,7 +28,7 @@ import {
   fetchOrderPage,
   sendOrderAction,
 } from '@/services/orderApi';
-import { upsertById } from '@/utils/collections';
+import { flattenPages, upsertById } from '@/utils/collections';
 import { useAcceptedOrders, useFieldWork } from './useFieldWork';
 
 /** A query whose data may come from the orders stored on the phone. */
@@ -69,7 +69,7 @@ export function useOrderPages(status: OrderQuery['status'] | null): UseInfiniteQ
       : skipToken,
     initialPageParam: '',
     getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    select: flattenPages,
   });
 }
 

@@ -1,21 +1,9 @@
 import { heights, spacing } from '@headgate/theme';
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useQueryClient } from '@tanstack/react-query';
-import { useContext, useState } from 'react';
+import { useState } from 'react';
 import { RefreshControl, type ScrollViewProps } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/contexts/ThemeContext';
-
-/** Returns the distance from the screen's bottom edge to floating bars, sheets and footers. */
-export function useBottomMargin(): number {
-  return Math.max(useSafeAreaInsets().bottom, 14);
-}
-
-/** Returns the height at the bottom that the home bar and, inside a tab, the tab bar cover. */
-export function useBottomInset(): number {
-  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
-  return useBottomMargin() + (isInTab ? heights.tabBar + spacing.gap : 0);
-}
+import { useBottomInset } from './useScreenMargins';
 
 type ScrollProps = Pick<
   ScrollViewProps,

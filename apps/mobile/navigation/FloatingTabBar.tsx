@@ -6,7 +6,7 @@ import { AccentSurface } from '@/components/ui/AccentSurface';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createStyleHook, useTheme } from '@/contexts/ThemeContext';
-import { useBottomMargin } from '@/hooks/useScrollProps';
+import { useBottomMargin } from '@/hooks/useScreenMargins';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 /** A tab's `tabBarBadge` is drawn as a dot and read out after its name. */

@@ -17,3 +17,8 @@ export function upsertById<Item extends { id: string }>(
 ): Item[] {
   return [...new Map([...items, ...updates].map((item) => [item.id, item])).values()];
 }
+
+/** Joins the pages of an infinite query. */
+export function flattenPages<Item>({ pages }: { pages: readonly { items: Item[] }[] }): Item[] {
+  return pages.flatMap(({ items }) => items);
+}

@@ -1,13 +1,12 @@
 import { compareByName, type DispatchPlan, formatPercent, type Gate } from '@headgate/domain';
 import { heights } from '@headgate/theme';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePermission } from '@/contexts/SessionContext';
-import { useScrollProps } from '@/hooks/useScrollProps';
 import { groupBy } from '@/utils/collections';
 import { PauseSheet } from './PauseSheet';
 import { PlanRow } from './PlanRow';
@@ -39,7 +38,6 @@ export function PlanList({
   footer,
 }: PlanListProps): ReactNode {
   const canManagePlans = usePermission('plan:manage');
-  const scrollProps = useScrollProps({ hasFloatingButton: canManagePlans });
   const [gateToPause, setGateToPause] = useState<Gate | null>(null);
   const items = [...groupBy(plans, ({ gateId }) => gateId)]
     .map(([id, gatePlans]): GateSection => ({ id, name: gatePlans[0]?.gateName ?? '', plans: gatePlans }))
@@ -70,8 +68,8 @@ export function PlanList({
 
   return (
     <>
-      <FlashList
-        {...scrollProps}
+      <ScreenList
+        hasFloatingButton={canManagePlans}
         data={items}
         keyExtractor={({ id }) => id}
         getItemType={(item) => ('plans' in item ? 'section' : 'plan')}
@@ -85,7 +83,6 @@ export function PlanList({
         ListHeaderComponent={header}
         ListEmptyComponent={emptyContent}
         ListFooterComponent={footer}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
       {gateToPause && <PauseSheet gate={gateToPause} onClose={() => setGateToPause(null)} />}
     </>

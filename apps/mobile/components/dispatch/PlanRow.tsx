@@ -1,5 +1,4 @@
 import { DAY_MS, type DispatchPlan, formatDuration, getPlanInterval } from '@headgate/domain';
-import { spacing } from '@headgate/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
@@ -36,7 +35,7 @@ export function PlanRow({ plan, nowMs, contextDate, hasGateName }: PlanRowProps)
   return (
     <Card
       tone={deviation?.tone}
-      style={styles.card}
+      isListItem
       onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })}
     >
       <Row>
@@ -63,7 +62,4 @@ export function PlanRow({ plan, nowMs, contextDate, hasGateName }: PlanRowProps)
   );
 }
 
-const styles = StyleSheet.create({
-  card: { marginBottom: spacing.gap, paddingVertical: 13 },
-  target: { minWidth: 52 },
-});
+const styles = StyleSheet.create({ target: { minWidth: 52 } });

@@ -1,10 +1,9 @@
 import { eventTypeLabels, eventTypes, formatDateRange } from '@headgate/domain';
-import { spacing } from '@headgate/theme';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { ChipScroller } from '@/components/ui/ChipScroller';
 import { DateRangeSheet } from '@/components/ui/DateRangeSheet';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { type HistoryFilter, resolvePeriod } from './eventFilter';
@@ -48,12 +47,7 @@ export function EventFilterBar({ filter, today, onChange }: EventFilterBarProps)
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipScroller>
         <Chip
           icon={Calendar}
           label={describePeriod(filter.period, today)}
@@ -65,7 +59,7 @@ export function EventFilterBar({ filter, today, onChange }: EventFilterBarProps)
           hasMenu
           onPress={() => setOpenSheet('type')}
         />
-      </ScrollView>
+      </ChipScroller>
       {openSheet === 'period' && (
         <DateRangeSheet
           title="Dates"
@@ -90,8 +84,3 @@ export function EventFilterBar({ filter, today, onChange }: EventFilterBarProps)
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -spacing.gutter },
-  chips: { paddingHorizontal: spacing.gutter, gap: 6 },
-});

@@ -1,15 +1,13 @@
 import { type DistrictEvent, formatDay, toLocalDate } from '@headgate/domain';
 import { spacing } from '@headgate/theme';
-import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useCallback, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { PagedList } from '@/components/ui/PagedList';
 import { QueryView } from '@/components/ui/QueryView';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useDistrict } from '@/contexts/SessionContext';
 import { useEventPageTrimming } from '@/hooks/useEvents';
-import { useScrollProps } from '@/hooks/useScrollProps';
 import { groupBy } from '@/utils/collections';
 import { type EventFilter, toEventQuery } from './eventFilter';
 import { EventRow } from './EventRow';
@@ -38,12 +36,10 @@ export function EventList({ filter, query, today, emptyContent }: EventListProps
         .flatMap(([date, events]) => [date, ...events]),
     [query.data, timeZone, fromDate],
   );
-  // Cancelling a running refetch would lose the event that caused it.
-  const loadNextPage = (): void => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }));
 
   return (
-    <FlashList
-      {...useScrollProps()}
+    <PagedList
+      query={query}
       data={items}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}
@@ -63,22 +59,7 @@ export function EventList({ filter, query, today, emptyContent }: EventListProps
           </QueryView>
         </View>
       }
-      ListFooterComponent={
-        query.hasNextPage ? (
-          <Button
-            label="Show earlier events"
-            variant="secondary"
-            isCompact
-            isLoading={query.isFetchingNextPage}
-            onPress={loadNextPage}
-          />
-        ) : null
-      }
       onScroll={({ nativeEvent }) => void (scrollOffset.current = nativeEvent.contentOffset.y)}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={1}
-      // Otherwise the list would scroll to hide an event that arrives at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

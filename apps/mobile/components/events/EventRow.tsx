@@ -1,8 +1,6 @@
 import { type DistrictEvent, eventTypeLabels, formatTime, isEventOutstanding } from '@headgate/domain';
-import { spacing } from '@headgate/theme';
 import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
@@ -18,7 +16,7 @@ export const EventRow = memo(function EventRow({ event }: { event: DistrictEvent
   const district = useDistrict();
   const { colors } = useTheme();
   return (
-    <Card style={styles.card} onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}>
+    <Card isListItem onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}>
       <Row gap={12} align="flex-start">
         <IconDisc {...eventTypeStyles[event.type]} />
         <Column fill gap={2}>
@@ -46,5 +44,3 @@ export const EventRow = memo(function EventRow({ event }: { event: DistrictEvent
     </Card>
   );
 });
-
-const styles = StyleSheet.create({ card: { marginBottom: spacing.gap, paddingVertical: 13 } });

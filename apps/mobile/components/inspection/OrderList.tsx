@@ -1,5 +1,4 @@
 import { isOrderOpen, type OrderStatus, orderStatuses } from '@headgate/domain';
-import { FlashList } from '@shopify/flash-list';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,11 +6,11 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { OfflineBar } from '@/components/ui/OfflineBar';
+import { PagedList } from '@/components/ui/PagedList';
 import { QueryView } from '@/components/ui/QueryView';
 import { Column } from '@/components/ui/Stack';
 import { usePermission } from '@/contexts/SessionContext';
 import { useOpenOrders, useOrderCounts, useOrderPages } from '@/hooks/useOrders';
-import { useScrollProps } from '@/hooks/useScrollProps';
 import { useAppNavigation } from '@/navigation/types';
 import { upsertById } from '@/utils/collections';
 import { OrderRow } from './OrderRow';
@@ -22,7 +21,6 @@ import { RefusedUploadCard } from './RefusedUploadCard';
 export function OrderList(): ReactNode {
   const navigation = useAppNavigation();
   const canManage = usePermission('workOrder:manage');
-  const scrollProps = useScrollProps({ hasFloatingButton: canManage });
   const [filter, setFilter] = useState<OrderStatus | null>(null);
   const isOpenFilter = filter !== null && isOrderOpen({ status: filter });
   const openQuery = useOpenOrders();
@@ -68,17 +66,14 @@ export function OrderList(): ReactNode {
 
   return (
     <>
-      <FlashList
-        {...scrollProps}
+      <PagedList
+        query={closedQuery}
+        hasFloatingButton={canManage}
         data={orders}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <OrderRow order={item} />}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyContent}
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={() =>
-          closedQuery.hasNextPage && !closedQuery.isFetching && void closedQuery.fetchNextPage()
-        }
       />
       {canManage && <FloatingButton label="New order" onPress={() => navigation.navigate('OrderForm')} />}
     </>

@@ -1,7 +1,5 @@
 import { formatCount, formatDistance, isOrderOverdue, toEpochMs, type WorkOrder } from '@headgate/domain';
-import { spacing } from '@headgate/theme';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -21,7 +19,7 @@ export function OrderRow({ order }: { order: WorkOrder }): ReactNode {
   const doneCount = useCheckInCount(order);
   const pointCount = order.pointIds.length;
   return (
-    <Card style={styles.card} onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}>
+    <Card isListItem onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}>
       <Column gap={4}>
         <Row justify="space-between" align="flex-start">
           <Text variant="label">{order.title}</Text>
@@ -49,5 +47,3 @@ export function OrderRow({ order }: { order: WorkOrder }): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { marginBottom: spacing.gap, paddingVertical: 14, gap: 11 } });

@@ -1,8 +1,7 @@
 import { capitalizeText, formatAge, getStationMetrics, type Station } from '@headgate/domain';
-import { spacing, statusBadges } from '@headgate/theme';
+import { statusBadges } from '@headgate/theme';
 import Waves from 'lucide-react-native/icons/waves';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
@@ -17,7 +16,7 @@ export const StationRow = memo(function StationRow({ station }: { station: Stati
   const nowMs = useNow();
   const badge = statusBadges[station.status];
   return (
-    <Card style={styles.card} onPress={() => navigation.navigate('StationDetail', { stationId: station.id })}>
+    <Card isListItem onPress={() => navigation.navigate('StationDetail', { stationId: station.id })}>
       <Row gap={12}>
         <IconDisc icon={Waves} tone={badge.tone} />
         <Column fill gap={4}>
@@ -42,5 +41,3 @@ export const StationRow = memo(function StationRow({ station }: { station: Stati
     </Card>
   );
 });
-
-const styles = StyleSheet.create({ card: { marginBottom: spacing.gap, paddingVertical: 13 } });

@@ -1,14 +1,10 @@
-import { formatNumber } from '@headgate/domain';
 import { type ReactNode, useRef, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
-import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
-import { textVariants } from '@/constants/typography';
+import Svg, { Line } from 'react-native-svg';
+import { ChartAxes, getPlotLeft, PLOT_TOP, TIME_AXIS_HEIGHT, type TimeTick } from '@/components/ui/ChartAxes';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ChartAxis } from '@/utils/chartAxis';
-import type { TimeTick } from './timeTicks';
 
-const PLOT_TOP = 10;
-const TIME_AXIS_HEIGHT = 22;
 const MAX_TAP_DISTANCE = 8;
 
 /** Makes a gifted-charts chart draw only its data: the frame draws the axes and handles touches. */
@@ -57,8 +53,7 @@ export function ChartFrame({
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const touchStart = useRef({ pageX: 0, locationX: 0 });
-  const valueLabels = axis.ticks.map((tick) => formatNumber(tick, axis.fractionDigits));
-  const plotLeft = Math.max(3, ...valueLabels.map(({ length }) => length)) * 6.5 + 8;
+  const plotLeft = getPlotLeft(axis);
   const plotWidth = width - plotLeft;
   const plotBottom = PLOT_TOP + plotHeight;
   const height = plotBottom + (ticks.length > 0 ? TIME_AXIS_HEIGHT : 6);
@@ -76,29 +71,7 @@ export function ChartFrame({
       {plotWidth > 0 && (
         <View aria-hidden style={styles.drawing}>
           <Svg width={width} height={height}>
-            <G fill={colors.textMuted} fontSize={11} fontFamily={textVariants.caption.fontFamily}>
-              {valueLabels.map((valueLabel, index) => {
-                const y = plotBottom - (index / (valueLabels.length - 1)) * plotHeight;
-                return (
-                  <G key={valueLabel}>
-                    <Line x1={plotLeft} x2={width} y1={y} y2={y} stroke={colors.progressBackground} />
-                    <SvgText x={plotLeft - 7} y={y + 4} textAnchor="end">
-                      {valueLabel}
-                    </SvgText>
-                  </G>
-                );
-              })}
-              {ticks.map((tick) => (
-                <SvgText
-                  key={tick.fraction}
-                  x={Math.min(getX(tick.fraction), width - tick.label.length * 3.4)}
-                  y={height - 4}
-                  textAnchor="middle"
-                >
-                  {tick.label}
-                </SvgText>
-              ))}
-            </G>
+            <ChartAxes axis={axis} ticks={ticks} width={width} plotHeight={plotHeight} />
             {markerFraction !== undefined && (
               <Line
                 x1={getX(markerFraction)}

@@ -1,12 +1,7 @@
 import { formatLocalDate, getDateRangeInterval, listDates, resolveLocalDateTime } from '@headgate/domain';
+import type { TimeTick } from '@/components/ui/ChartAxes';
 import type { DateRange } from '@/components/ui/DateRangeSheet';
 import { getFraction } from './linePoints';
-
-export interface TimeTick {
-  /** Position on the axis, from 0 to 1. */
-  fraction: number;
-  label: string;
-}
 
 /** Labels the centre of every `step`th of the equally wide `periods`, from `firstIndex`. */
 export function listPeriodTicks(

@@ -8,13 +8,21 @@ interface CardProps {
   children: ReactNode;
   /** Colours the border. */
   tone?: Tone | undefined;
+  /** Adds the gap below an item of a `ScreenList`. */
+  isListItem?: boolean;
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, tone, onPress, style }: CardProps): ReactNode {
+export function Card({ children, tone, isListItem, onPress, style }: CardProps): ReactNode {
+  const styles = useStyles();
   const { colors } = useTheme();
-  const cardStyle = [useStyles().card, tone && { borderColor: getToneColor(colors, tone) }, style];
+  const cardStyle = [
+    styles.card,
+    isListItem && styles.listItem,
+    tone && { borderColor: getToneColor(colors, tone) },
+    style,
+  ];
   return onPress ? (
     <Touchable onPress={onPress} style={cardStyle}>
       {children}
@@ -33,4 +41,5 @@ const useStyles = createStyleHook((colors) => ({
     padding: spacing.cardPadding,
     gap: spacing.gap,
   },
+  listItem: { marginBottom: spacing.gap, paddingVertical: 13 },
 }));

@@ -1,7 +1,7 @@
-import { spacing } from '@headgate/theme';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Chip } from './Chip';
+import { ChipScroller } from './ChipScroller';
 import { Row } from './Stack';
 
 export interface ChoiceProps<Value> {
@@ -36,22 +36,7 @@ export function ChipGroup<Value>({
       ))}
     </Row>
   );
-  if (!isScrollable) return group;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
-    >
-      {group}
-    </ScrollView>
-  );
+  return isScrollable ? <ChipScroller>{group}</ChipScroller> : group;
 }
 
-const styles = StyleSheet.create({
-  group: { columnGap: 6 },
-  scroller: { marginHorizontal: -spacing.gutter, flexGrow: 0, flexShrink: 0 },
-  content: { paddingHorizontal: spacing.gutter },
-});
+const styles = StyleSheet.create({ group: { columnGap: 6 } });

@@ -54,6 +54,13 @@ export const useInputStyles = createStyleHook((colors) => ({
   },
   focusedBox: { borderColor: colors.primaryText },
   invalidBox: { borderColor: colors.danger },
+  trailingButton: {
+    width: heights.touchTarget,
+    height: heights.touchTarget,
+    marginRight: -12,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   // A line height misplaces the text of a single-line input on iOS.
   text: {
     ...textVariants.item,

@@ -2,10 +2,10 @@ import { radii, spacing } from '@headgate/theme';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useBottomInset } from '@/hooks/useScrollProps';
+import { useBottomInset } from '@/hooks/useScreenMargins';
 import { Button, type ButtonProps } from './Button';
 
-/** The screen's list must pass `hasFloatingButton` to `useScrollProps`. */
+/** The screen's `ScreenList` needs `hasFloatingButton`. */
 export function FloatingButton(props: Pick<ButtonProps, 'label' | 'onPress'>): ReactNode {
   return <Button {...props} icon={Plus} style={[styles.button, { bottom: useBottomInset() }]} />;
 }

@@ -2,7 +2,7 @@ import { spacing } from '@headgate/theme';
 import { type ReactNode, useState } from 'react';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { createStyleHook } from '@/contexts/ThemeContext';
-import { useBottomMargin } from '@/hooks/useScrollProps';
+import { useBottomMargin } from '@/hooks/useScreenMargins';
 import { Column } from './Stack';
 import { StackScreen, type StackScreenProps } from './StackScreen';
 
@@ -12,7 +12,7 @@ export function FormScreen({ footer, children, ...props }: StackScreenProps): Re
   const paddingBottom = useBottomMargin();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <StackScreen {...props} isDismissible>
+    <StackScreen {...props} closeLabel="Close form">
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + 32}
         keyboardShouldPersistTaps="handled"

@@ -1,17 +1,14 @@
 import { palettes, spacing } from '@headgate/theme';
 import { StatusBar } from 'expo-status-bar';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { FixedScheme } from '@/contexts/ThemeContext';
-import { useBottomMargin } from '@/hooks/useScrollProps';
-import { IconButton } from './IconButton';
+import { useTopMargin, useBottomMargin } from '@/hooks/useScreenMargins';
 import { MediaImage, type MediaImageProps } from './MediaImage';
-import { useTopMargin } from './Screen';
-import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { ScreenHeader } from './ScreenHeader';
+import { Column } from './Stack';
 import { ZoomView } from './ZoomView';
 
 interface ImageViewerProps extends Pick<MediaImageProps, 'mediaId' | 'localUri'> {
@@ -37,19 +34,11 @@ export function ImageViewer({ title, caption, footer, onClose, ...imageProps }: 
       <FixedScheme scheme="dark">
         {/* On Android a modal is outside the app's own gesture root. */}
         <GestureHandlerRootView style={[styles.viewer, padding]}>
-          <Row gap={12} style={styles.bar}>
-            <IconButton icon={X} label="Close picture" onPress={onClose} />
-            <Column fill gap={1}>
-              <Text role="heading" variant="headline" numberOfLines={2}>
-                {title}
-              </Text>
-              <Text variant="caption">{caption}</Text>
-            </Column>
-          </Row>
+          <ScreenHeader title={title} subtitle={caption} closeLabel="Close picture" onBack={onClose} />
           <ZoomView key={imageProps.mediaId}>
             <MediaImage {...imageProps} variant="full" label={`${title}, ${caption}`} style={styles.image} />
           </ZoomView>
-          {footer && <Column style={styles.bar}>{footer}</Column>}
+          {footer && <Column style={styles.footer}>{footer}</Column>}
         </GestureHandlerRootView>
       </FixedScheme>
     </Modal>
@@ -57,7 +46,7 @@ export function ImageViewer({ title, caption, footer, onClose, ...imageProps }: 
 }
 
 const styles = StyleSheet.create({
-  viewer: { flex: 1, gap: 12, backgroundColor: palettes.dark.background },
-  bar: { paddingHorizontal: spacing.gutter },
+  viewer: { flex: 1, backgroundColor: palettes.dark.background },
+  footer: { paddingHorizontal: spacing.gutter, paddingTop: 12 },
   image: { flex: 1 },
 });

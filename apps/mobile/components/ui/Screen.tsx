@@ -1,13 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, useTheme } from '@/contexts/ThemeContext';
+import { useTopMargin } from '@/hooks/useScreenMargins';
 import { Glow } from './Glow';
-
-/** Returns the distance from the screen's top edge to its header. */
-export function useTopMargin(): number {
-  return Math.max(useSafeAreaInsets().top, 12) + 8;
-}
 
 export function Screen({ hasGlow, children }: PropsWithChildren<{ hasGlow?: boolean }>): ReactNode {
   const styles = useStyles();

@@ -1,4 +1,4 @@
-import { heights, radii } from '@headgate/theme';
+import { radii } from '@headgate/theme';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -34,7 +34,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         style={inputStyles.text}
       />
       {value !== '' && (
-        <Touchable aria-label="Clear search" style={styles.clearButton} onPress={() => onChange('')}>
+        <Touchable aria-label="Clear search" style={inputStyles.trailingButton} onPress={() => onChange('')}>
           <X size={18} color={colors.textMuted} />
         </Touchable>
       )}
@@ -44,11 +44,4 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
 
 const useStyles = createStyleHook((colors) => ({
   box: { borderRadius: radii.pill, backgroundColor: colors.surface },
-  clearButton: {
-    width: heights.touchTarget,
-    height: heights.touchTarget,
-    marginRight: -12,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 }));

@@ -4,8 +4,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createStyleHook } from '@/contexts/ThemeContext';
-import { useBottomMargin } from '@/hooks/useScrollProps';
-import { useTopMargin } from './Screen';
+import { useTopMargin, useBottomMargin } from '@/hooks/useScreenMargins';
 import { Column } from './Stack';
 import { Text } from './Text';
 

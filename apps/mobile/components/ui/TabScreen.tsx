@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDistrict } from '@/contexts/SessionContext';
 import { useTheme } from '@/contexts/ThemeContext';
-import { useBottomInset } from '@/hooks/useScrollProps';
+import { useBottomInset } from '@/hooks/useScreenMargins';
 import { Screen } from './Screen';
 import { Row } from './Stack';
 import { Text } from './Text';

@@ -1,4 +1,3 @@
-import { heights } from '@headgate/theme';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactNode, type Ref, useState } from 'react';
@@ -55,7 +54,7 @@ export function TextField({
         {isPassword && (
           <Touchable
             aria-label={isRevealed ? 'Hide characters' : 'Show characters'}
-            style={styles.revealButton}
+            style={inputStyles.trailingButton}
             onPress={() => setIsRevealed(!isRevealed)}
           >
             <RevealIcon size={18} color={colors.textMuted} />
@@ -68,11 +67,4 @@ export function TextField({
 
 const styles = StyleSheet.create({
   multiline: { minHeight: 76, textAlignVertical: 'top' },
-  revealButton: {
-    width: heights.touchTarget,
-    height: heights.touchTarget,
-    marginRight: -12,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

@@ -4,9 +4,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { createStyleHook, useTheme } from '@/contexts/ThemeContext';
+import { useTopMargin } from '@/hooks/useScreenMargins';
 import { playOutcomeHaptic } from '@/utils/haptics';
 import { createStore, useStore } from '@/utils/store';
-import { useTopMargin } from './Screen';
 import { Row } from './Stack';
 import { Text } from './Text';
 

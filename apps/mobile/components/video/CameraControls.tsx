@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
 import { createStyleHook } from '@/contexts/ThemeContext';
 import { usePtz } from '@/hooks/usePtz';
-import { useBottomMargin } from '@/hooks/useScrollProps';
+import { useBottomMargin } from '@/hooks/useScreenMargins';
 import type { SnapshotUploads } from '@/hooks/useSnapshotUploads';
 import type { VideoPlayer } from '@/hooks/useVideoPlayer';
 import { Joystick } from './Joystick';

@@ -7,13 +7,13 @@ import {
   toLocalDate,
 } from '@headgate/domain';
 import { radii, spacing } from '@headgate/theme';
-import { FlashList } from '@shopify/flash-list';
 import Images from 'lucide-react-native/icons/images';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MediaImage } from '@/components/ui/MediaImage';
 import { OfflineBar } from '@/components/ui/OfflineBar';
+import { PagedList } from '@/components/ui/PagedList';
 import { QueryView } from '@/components/ui/QueryView';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Column, Row } from '@/components/ui/Stack';
@@ -23,7 +23,6 @@ import { useDistrict, usePermission } from '@/contexts/SessionContext';
 import { createStyleHook } from '@/contexts/ThemeContext';
 import { useSnapshots } from '@/hooks/useCameras';
 import { useNow } from '@/hooks/useNow';
-import { useScrollProps } from '@/hooks/useScrollProps';
 import { GALLERY_COLUMN_COUNT, type GalleryRow, listGalleryRows } from './galleryRows';
 import { PictureLabel } from './PictureLabel';
 import { SnapshotViewer } from './SnapshotViewer';
@@ -36,10 +35,9 @@ export function SnapshotGallery({ camera, notice }: { camera: Camera; notice: Re
   const styles = useStyles();
   const { timeZone } = useDistrict();
   const canOperate = usePermission('camera:operate');
-  const scrollProps = useScrollProps();
   const nowMs = useNow();
   const query = useSnapshots(camera);
-  const { data: snapshots, error, hasNextPage, fetchNextPage } = query;
+  const snapshots = query.data;
   const rows = useMemo(() => listGalleryRows(snapshots ?? [], timeZone), [snapshots, timeZone]);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [viewedRowIndexes, setViewedRowIndexes] = useState(new Set<number | null>());
@@ -93,8 +91,8 @@ export function SnapshotGallery({ camera, notice }: { camera: Camera; notice: Re
 
   return (
     <>
-      <FlashList
-        {...scrollProps}
+      <PagedList
+        query={query}
         data={rows}
         keyExtractor={({ key }) => key}
         getItemType={({ date }) => (date ? 'firstOfDay' : 'other')}
@@ -104,22 +102,12 @@ export function SnapshotGallery({ camera, notice }: { camera: Camera; notice: Re
         onViewableItemsChanged={({ viewableItems }) =>
           setViewedRowIndexes((indexes) => new Set([...indexes, ...viewableItems.map(({ index }) => index)]))
         }
-        onEndReachedThreshold={2}
-        onEndReached={() => hasNextPage && void fetchNextPage()}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <QueryView query={query} skeletonHeights={[116, 116, 116]}>
             {() => <EmptyState icon={Images} title="No snapshots yet" message={emptyMessage} />}
           </QueryView>
         }
-        ListFooterComponent={
-          hasNextPage ? (
-            <QueryView query={{ data: undefined, error, refetch: fetchNextPage }} skeletonHeights={[116]}>
-              {() => null}
-            </QueryView>
-          ) : null
-        }
-        maintainVisibleContentPosition={{ disabled: true }}
       />
       {snapshots && selectedId !== null && (
         <SnapshotViewer camera={camera} query={query} selectedId={selectedId} onSelect={setSelectedId} />

@@ -9,7 +9,7 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
 import { useOrderPoints, useOrderTrack } from '@/hooks/useOrderProgress';
 import { useOrder } from '@/hooks/useOrders';
-import { useBottomMargin } from '@/hooks/useScrollProps';
+import { useBottomMargin } from '@/hooks/useScreenMargins';
 import type { StackRouteProps } from '@/navigation/types';
 
 function LargeMap({ order }: { order: OrderDetail }): ReactNode {

@@ -7,7 +7,6 @@ import {
   toLocalDate,
 } from '@headgate/domain';
 import { statusBadges } from '@headgate/theme';
-import { FlashList } from '@shopify/flash-list';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -27,12 +26,12 @@ import { FloatingButton } from '@/components/ui/FloatingButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineBar } from '@/components/ui/OfflineBar';
 import { QueryView } from '@/components/ui/QueryView';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SearchField } from '@/components/ui/SearchField';
 import { Column } from '@/components/ui/Stack';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useDistrict, usePermission, useProfile } from '@/contexts/SessionContext';
 import { useNow } from '@/hooks/useNow';
-import { useScrollProps } from '@/hooks/useScrollProps';
 import { useStations } from '@/hooks/useStations';
 import { useAppNavigation } from '@/navigation/types';
 
@@ -42,7 +41,6 @@ export function HomeScreen(): ReactNode {
   const hasSeveralDistricts = useProfile().districts.length > 1;
   const canAdminister = usePermission('system:administer');
   const query = useStations();
-  const scrollProps = useScrollProps({ hasFloatingButton: canAdminister });
   const [searchText, setSearchText] = useState('');
   const [statusFilter, setStatusFilter] = useState<StationStatus | null>(null);
   const [isSwitchingDistrict, setIsSwitchingDistrict] = useState(false);
@@ -125,15 +123,13 @@ export function HomeScreen(): ReactNode {
         </>
       }
     >
-      <FlashList
-        {...scrollProps}
+      <ScreenList
+        hasFloatingButton={canAdminister}
         data={visibleStations}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <StationRow station={item} />}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyContent}
-        // Otherwise the list would scroll to hide a station that moves to the top with an alarm.
-        maintainVisibleContentPosition={{ disabled: true }}
       />
       {canAdminister && stations.length > 0 && (
         <FloatingButton label="Add station" onPress={openStationForm} />

@@ -1,6 +1,5 @@
 import { type Camera, createSearchMatcher, formatCount } from '@headgate/domain';
 import { spacing } from '@headgate/theme';
-import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import Video from 'lucide-react-native/icons/video';
 import { type ReactNode, useState } from 'react';
@@ -8,12 +7,12 @@ import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { OfflineBar } from '@/components/ui/OfflineBar';
 import { QueryView } from '@/components/ui/QueryView';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SearchField } from '@/components/ui/SearchField';
 import { Column } from '@/components/ui/Stack';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { CAMERA_CARD_HEIGHT, CameraCard } from '@/components/video/CameraCard';
 import { useCameras } from '@/hooks/useCameras';
-import { useScrollProps } from '@/hooks/useScrollProps';
 import { useStations } from '@/hooks/useStations';
 import type { StackRouteProps } from '@/navigation/types';
 
@@ -28,7 +27,6 @@ export function CamerasScreen({ route }: StackRouteProps<'Cameras'>): ReactNode 
   const stationNames = useStations((stations) =>
     Object.fromEntries(stations.map(({ id, name }) => [id, name])),
   ).data;
-  const scrollProps = useScrollProps();
   const [searchText, setSearchText] = useState('');
 
   const cameras = query.data ?? [];
@@ -71,14 +69,12 @@ export function CamerasScreen({ route }: StackRouteProps<'Cameras'>): ReactNode 
 
   return (
     <StackScreen title="Video" subtitle={summarizeCameras(cameras)}>
-      <FlashList
-        {...scrollProps}
+      <ScreenList
         data={items}
         keyExtractor={({ camera }) => camera.id}
         renderItem={({ item }) => <CameraCard {...item} />}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyContent}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </StackScreen>
   );
