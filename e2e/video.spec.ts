@@ -269,5 +269,5 @@ test('a station and its gate link to a fixed camera, whose controls follow the r
   await expect(controls).toHaveCount(0);
   await expect(phone.getText('Live')).toBeVisible();
   await district.admin.delete(camera.path);
-  await expect(phone.getText('Camera not found')).toBeVisible();
+  await expect(phone.getText('This camera was deleted')).toBeVisible();
 });

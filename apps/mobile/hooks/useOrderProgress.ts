@@ -9,7 +9,7 @@ import {
   type Track,
   type WorkOrder,
 } from '@headgate/domain';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { usePermission } from '@/contexts/SessionContext';
 import { fetchTrack } from '@/services/orderApi';
@@ -64,21 +64,22 @@ interface TrackState {
   track: Track;
 }
 
-/** Returns the server's track continued with the queued points. `isLoaded` is false without the server's part. */
+/** Returns the server's track continued with the queued points. `query` loads the server's part. */
 export function useOrderTrack({ districtId, id, status, trackLengthM }: WorkOrder): {
   track: Track;
-  isLoaded: boolean;
+  query: UseQueryResult<Track>;
 } {
   const entries = useQueueEntries();
   const canManage = usePermission('workOrder:manage');
-  const serverTrack = useQuery({
+  const query = useQuery({
     // `trackLengthM` changes when the order is closed, and when points arrive after that.
     queryKey: [districtId, 'track', id, trackLengthM],
     queryFn: () => fetchTrack({ districtId, id }),
     placeholderData: keepPreviousData,
     staleTime: 0,
     refetchInterval: canManage && status === 'accepted' && TRACK_POLL_INTERVAL_MS,
-  }).data;
+  });
+  const serverTrack = query.data;
 
   // Accumulated across renders: a new point costs one step, and points that have been sent stay drawn.
   const [state, setState] = useState<TrackState>({ track: EMPTY_TRACK });
@@ -92,5 +93,5 @@ export function useOrderTrack({ districtId, id, status, trackLengthM }: WorkOrde
       track: extendTrack(shouldUseServerTrack ? serverTrack : state.track, points),
     });
   }
-  return { track: state.track, isLoaded: state.serverTrack !== undefined };
+  return { track: state.track, query };
 }

@@ -9,6 +9,9 @@ import { createStyleHook, useTheme } from '@/contexts/ThemeContext';
 import { useBottomMargin } from '@/hooks/useScreenMargins';
 import { playSelectionHaptic } from '@/utils/haptics';
 
+/** A tab with a longer name is wider, so that the name stays inside the highlight. */
+const MIN_TAB_CHARACTER_COUNT = 8;
+
 /** A tab's `tabBarBadge` is drawn as a dot and read out after its name. */
 export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
@@ -25,7 +28,7 @@ export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarP
             role="tab"
             aria-selected={focused}
             aria-label={tabBarBadge ? `${name}, ${tabBarBadge}` : name}
-            style={styles.tab}
+            style={[styles.tab, { flex: Math.max(name.length, MIN_TAB_CHARACTER_COUNT) }]}
             onPress={() => {
               playSelectionHaptic();
               navigation.navigate(name);
@@ -66,12 +69,7 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: '0 12px 30px rgba(0,0,0,0.22)',
   },
-  tab: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 3,
-  },
+  tab: { alignItems: 'center', justifyContent: 'center', gap: 3 },
   highlight: { position: 'absolute', inset: 0, borderRadius: radii.panel },
   label: { fontSize: 10, lineHeight: 13, letterSpacing: -0.1 },
   badge: {

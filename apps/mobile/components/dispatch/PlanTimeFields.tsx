@@ -1,5 +1,4 @@
 import { formatDayTime, formatDuration, HOUR_MS, MINUTE_MS, type PlanIntervalError } from '@headgate/domain';
-import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactNode, useState } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -52,7 +51,7 @@ export function PlanTimeFields({
           <Field label="Start" fill>
             <PickerButton
               label="Start"
-              icon={Calendar}
+
               value={draft.startMs === null ? 'Now' : formatDayTime(startMs, nowMs, timeZone)}
               isInvalid={hasConflict || error?.field === 'startAt'}
               onPress={() => setOpenSheet('start')}
@@ -61,7 +60,7 @@ export function PlanTimeFields({
           <Field label={durationMs > 0 ? `End, after ${formatDuration(durationMs)}` : 'End'} fill>
             <PickerButton
               label="End"
-              icon={Calendar}
+
               value={formatDayTime(draft.endMs, nowMs, timeZone)}
               isInvalid={error?.field === 'endAt'}
               onPress={() => setOpenSheet('end')}

@@ -38,7 +38,7 @@ export function NotificationSettings(): ReactNode {
     <>
       <SectionTitle>Notify me about</SectionTitle>
       <PermissionBanner />
-      <QueryView query={useNotificationSettings()} skeletonHeights={[306]}>
+      <QueryView query={useNotificationSettings()} skeletonHeights={[306]} sectionName="Settings">
         {(settings) => (
           <ListCard>
             {eventTypes.map((type) => (

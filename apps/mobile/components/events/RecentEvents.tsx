@@ -18,7 +18,7 @@ export function RecentEvents({ stationId }: { stationId: string }): ReactNode {
   return (
     <>
       <SectionTitle>Recent events</SectionTitle>
-      <QueryView query={useRecentEvents(stationId)} skeletonHeights={[140]}>
+      <QueryView query={useRecentEvents(stationId)} skeletonHeights={[140]} sectionName="Events">
         {(events) => (
           <Card>
             {events.length === 0 ? (

@@ -41,7 +41,7 @@ export function CommandHistory({
   return (
     <>
       <SectionTitle>{title}</SectionTitle>
-      <QueryView query={useRecentCommands(gate, limit)} skeletonHeights={[120]}>
+      <QueryView query={useRecentCommands(gate, limit)} skeletonHeights={[120]} sectionName="Commands">
         {(commands) => (
           <Card>
             {commands.length > 0 ? (

@@ -13,6 +13,8 @@ import { createStyleHook } from '@/contexts/ThemeContext';
 import { useQueueEntries } from '@/hooks/useFieldWork';
 import { useCurrentFix } from '@/hooks/useLocation';
 import type { DisplayedPoint } from '@/hooks/useOrderProgress';
+import { isOfflineStore } from '@/services/connection';
+import { useStore } from '@/utils/store';
 import { describeEntries } from './orderText';
 
 interface OrderMapProps {
@@ -29,9 +31,11 @@ export function OrderMap({ order, points, track, isTrackLoaded, onExpand, style 
   const styles = useStyles();
   const mapRef = useRef<MapViewHandle>(null);
   const fix = useCurrentFix();
-  const pendingText = describeEntries(
-    useQueueEntries().filter(({ workOrderId }) => workOrderId === order.id),
-  );
+  const entries = useQueueEntries().filter(({ workOrderId }) => workOrderId === order.id);
+  // With a connection, a few track points always wait for the next periodic upload.
+  const hasBacklog = useStore(isOfflineStore)
+    ? entries.length > 0
+    : entries.some(({ type }) => type === 'checkIn');
   const isOpen = isOrderOpen(order);
   const isNameVisible = !onExpand;
   const orderPoints = useMemo(
@@ -68,9 +72,9 @@ export function OrderMap({ order, points, track, isTrackLoaded, onExpand, style 
           />
         )}
       </Column>
-      {pendingText !== '' && (
+      {hasBacklog && (
         <View style={styles.pending}>
-          <Badge variant="opaque" tone="warning" label={`${pendingText} to send`} />
+          <Badge variant="opaque" tone="warning" label={`${describeEntries(entries)} to send`} />
         </View>
       )}
     </View>

@@ -52,6 +52,7 @@ export function MapView({
   );
   const metadata = useQuery({ queryKey: ['tileMetadata'], queryFn: fetchTileMetadata }).data;
 
+  useEffect(() => postToPage({ type: 'setScheme', scheme }), [postToPage, scheme]);
   useEffect(
     () => postToPage({ type: 'setViewport', insets: { top: topInset, bottom: bottomInset }, selectedId }),
     [postToPage, topInset, bottomInset, selectedId],
@@ -70,8 +71,8 @@ export function MapView({
   useEffect(() => postToPage({ type: 'setOwnPosition', position: ownPosition }), [postToPage, ownPosition]);
   // Last, so that tiles are first requested for the fitted view.
   useEffect(
-    () => postToPage({ type: 'setBasemap', scheme, tileUrl: getApiUrl('/tiles/{z}/{x}/{y}.png'), metadata }),
-    [postToPage, scheme, metadata],
+    () => postToPage({ type: 'setBasemap', tileUrl: getApiUrl('/tiles/{z}/{x}/{y}.png'), metadata }),
+    [postToPage, metadata],
   );
   const isOffline = useStore(isOfflineStore);
   useEffect(() => {

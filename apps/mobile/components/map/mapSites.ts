@@ -5,6 +5,13 @@ import { getLeadingMetric } from '@/components/stations/stationStatus';
 import { groupBy } from '@/utils/collections';
 import type { MapMarker, MapSite } from '@/webviews/map/protocol';
 
+export const markerFilters = {
+  All: () => true,
+  Gates: ({ icon }) => icon === 'gate',
+  Alarm: ({ tone }) => tone === 'danger',
+} satisfies Record<string, (marker: MapMarker) => boolean>;
+export type MarkerFilter = keyof typeof markerFilters;
+
 const stationIcons = { online: 'waves', alarm: 'alert', offline: 'offline' } as const;
 
 function toStationMarker(station: Station): MapMarker {

@@ -37,7 +37,7 @@ export function SparklineCard({ station }: { station: Station }): ReactNode {
           <ChipGroup label="Metric" options={options} value={metric} onChange={setSelectedMetric} />
         )}
       </Row>
-      <QueryView query={query} skeletonHeights={[SPARKLINE_HEIGHT]}>
+      <QueryView query={query} skeletonHeights={[SPARKLINE_HEIGHT]} sectionName="Readings">
         {({ startAt, [metric]: values }) =>
           values.some((value) => value !== null) ? (
             <SparklineChart

@@ -39,7 +39,7 @@ export function Button({
       {...props}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      style={[{ flex }, style]}
+      style={[{ flex, borderRadius: radii.pill }, style]}
     >
       <Surface
         style={[styles.surface, isCompact && styles.compact, variant !== 'primary' && styles[variant]]}

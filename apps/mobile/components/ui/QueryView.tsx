@@ -1,25 +1,46 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
+import { useLoadError } from '@/hooks/useLoadError';
 import { NEEDS_CONNECTION_MESSAGE } from '@/services/requestError';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
 
 interface QueryViewProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => unknown };
   skeletonHeights: readonly number[];
-  children: (data: Data) => ReactNode;
+  /** Names content that is only a part of its screen, whose error is then a notice. */
+  sectionName?: string;
+  /** Omitted where the data is rendered elsewhere. */
+  children?: (data: Data) => ReactNode;
 }
 
 /** Renders cached or fresh data if there is any, and otherwise a skeleton or the error with a retry. */
 export function QueryView<Data>({
-  query: { data, error, refetch },
+  query,
   skeletonHeights,
+  sectionName,
   children,
 }: QueryViewProps<Data>): ReactNode {
-  if (data !== undefined) return children(data);
+  const error = useLoadError(query);
+  if (query.data !== undefined) return children?.(query.data);
   if (!error) return <Skeleton heights={skeletonHeights} />;
+
+  const retryProps = { isLoading: !query.error, onPress: () => void query.refetch() };
+  if (sectionName) {
+    return (
+      <Notice
+        {...retryProps}
+        tone="warning"
+        icon={CloudOff}
+        message={`${sectionName} not loaded. ${error.message}`}
+        actionLabel="Retry"
+      />
+    );
+  }
   const isOffline = error.message === NEEDS_CONNECTION_MESSAGE;
   return (
     <EmptyState
@@ -30,7 +51,7 @@ export function QueryView<Data>({
         isOffline ? 'This is not saved on your phone yet. It loads when you are back online.' : error.message
       }
     >
-      <Button label="Try again" variant="secondary" isCompact onPress={() => refetch()} />
+      <Button {...retryProps} label="Retry" icon={RotateCw} variant="secondary" isCompact />
     </EmptyState>
   );
 }

@@ -1,11 +1,8 @@
-import { spacing } from '@headgate/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { useBottomMargin } from '@/hooks/useScreenMargins';
+import { ScreenFooter } from 'react-native-screens';
 import { Screen } from './Screen';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-import { Column } from './Stack';
 
 export interface StackScreenProps extends Omit<ScreenHeaderProps, 'onBack'> {
   /** Fixed below the scrolling content. */
@@ -15,14 +12,11 @@ export interface StackScreenProps extends Omit<ScreenHeaderProps, 'onBack'> {
 
 export function StackScreen({ footer, children, ...headerProps }: StackScreenProps): ReactNode {
   const navigation = useNavigation();
-  const paddingBottom = useBottomMargin();
   return (
     <Screen>
       <ScreenHeader {...headerProps} onBack={() => navigation.goBack()} />
       {children}
-      {footer && <Column style={[styles.footer, { paddingBottom }]}>{footer}</Column>}
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.gap } });

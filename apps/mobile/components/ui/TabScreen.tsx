@@ -1,11 +1,11 @@
 import { spacing } from '@headgate/theme';
-import { LinearGradient } from 'expo-linear-gradient';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDistrict } from '@/contexts/SessionContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useBottomInset } from '@/hooks/useScreenMargins';
+import { EdgeFade } from './EdgeFade';
 import { Screen } from './Screen';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -41,17 +41,12 @@ export function TabScreen({ title, caption, onTitlePress, actions, children }: T
         {actions}
       </Row>
       {children}
-      <LinearGradient
-        colors={[`${colors.background}00`, colors.background]}
-        locations={[0, 0.7]}
-        style={[styles.fade, { height: useBottomInset() + 12 }]}
-      />
+      <EdgeFade edge="bottom" height={useBottomInset() + 12} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   header: { paddingHorizontal: spacing.gutter, paddingBottom: 12 },
   title: { flex: 1, paddingLeft: 4 },
 });

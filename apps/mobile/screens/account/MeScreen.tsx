@@ -11,12 +11,14 @@ import { UploadQueueStatus } from '@/components/inspection/UploadQueueStatus';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { OfflineBar } from '@/components/ui/OfflineBar';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { Text } from '@/components/ui/Text';
 import { useDistrict, useSession } from '@/contexts/SessionContext';
 import { appearances, useTheme } from '@/contexts/ThemeContext';
+import { useNotificationSettings } from '@/hooks/useNotificationSettings';
 import { useAppNavigation } from '@/navigation/types';
 import manifest from '@/package.json';
 
@@ -33,6 +35,7 @@ export function MeScreen(): ReactNode {
   return (
     <TabScreen title="Me">
       <ScrollBody>
+        <OfflineBar query={useNotificationSettings()} />
         <ProfileCard />
         <UploadQueueStatus />
         <ListCard>

@@ -36,6 +36,7 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
 import { useDistrict, usePermission } from '@/contexts/SessionContext';
 import { useGates } from '@/hooks/useGates';
+import { useLoadError } from '@/hooks/useLoadError';
 import { useNow } from '@/hooks/useNow';
 import { useDispatchSummary, useLiveStatuses, usePlans } from '@/hooks/usePlans';
 import type { StackRouteProps } from '@/navigation/types';
@@ -61,6 +62,7 @@ export function DispatchScreen({ route, navigation }: StackRouteProps<'Dispatch'
   const gatesQuery = useGates((items) => [...items].sort(compareByName));
   const plansQuery = usePlans({ from: toIsoString(period.startMs), to: toIsoString(period.endMs) });
   const { plans: periodPlans, nowMs } = useLiveStatuses(plansQuery.data);
+  const plansError = useLoadError(plansQuery);
 
   const allGates = gatesQuery.data ?? [];
   const gates = allGates.filter(({ id }) => !gateId || id === gateId);
@@ -89,6 +91,7 @@ export function DispatchScreen({ route, navigation }: StackRouteProps<'Dispatch'
     <Column gap={6}>
       <OfflineBar query={plansQuery} />
       {gates.map((gate) => gate.schedulePaused && <PausedNotice key={gate.id} gate={gate} />)}
+      {plansQuery.data && <QueryView query={gatesQuery} skeletonHeights={[300]} sectionName="Gates" />}
       {allGates.length > 0 && (
         <Card style={styles.timeline}>
           <PeriodStepper
@@ -100,7 +103,7 @@ export function DispatchScreen({ route, navigation }: StackRouteProps<'Dispatch'
             onReset={firstDate === today ? undefined : () => setSelectedDate(null)}
           />
           {/* Lanes without their plans would show booked time as free. */}
-          <Column style={!plansQuery.data && (plansQuery.isError ? styles.hidden : styles.loading)}>
+          <Column style={!plansQuery.data && (plansError ? styles.hidden : styles.loading)}>
             <GateLanes gates={gates} plans={plans} period={period} nowMs={nowMs} />
           </Column>
           <Row justify="space-between">

@@ -23,6 +23,7 @@ import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Field } from '@/components/ui/Field';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Notice } from '@/components/ui/Notice';
+import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toast';
@@ -54,7 +55,8 @@ export function PlanFormScreen({ route: { params }, navigation }: StackRouteProp
   const { discardSheet, allowLeaving } = useDiscardGuard(draft !== initialDraft);
 
   const gate = useGate(draft.gateId ?? undefined).data ?? undefined;
-  const { plans: gatePlans, nowMs } = useLiveStatuses(usePlans(gate ? { gateId: gate.id, from } : null).data);
+  const plansQuery = usePlans(gate ? { gateId: gate.id, from } : null);
+  const { plans: gatePlans, nowMs } = useLiveStatuses(plansQuery.data);
   const otherPlans = gatePlans.filter(({ id }) => id !== planId);
   const candidate = { gateId: draft.gateId ?? '', startMs: draft.startMs ?? nowMs, endMs: draft.endMs };
   const targetPct = parseOpening(draft.targetText);
@@ -163,14 +165,18 @@ export function PlanFormScreen({ route: { params }, navigation }: StackRouteProp
           onChange={changeDraft}
         />
         {gate && (
-          <OverlapPreview
-            gateName={gate.name}
-            candidate={candidate}
-            plans={otherPlans}
-            conflicts={conflicts}
-            nowMs={nowMs}
-            onMove={changeDraft}
-          />
+          <QueryView query={plansQuery} skeletonHeights={[72]} sectionName="Other plans">
+            {() => (
+              <OverlapPreview
+                gateName={gate.name}
+                candidate={candidate}
+                plans={otherPlans}
+                conflicts={conflicts}
+                nowMs={nowMs}
+                onMove={changeDraft}
+              />
+            )}
+          </QueryView>
         )}
       </Card>
       <Card>

@@ -45,7 +45,7 @@ function LoadedOrder({ order, children }: PropsWithChildren<{ order: OrderDetail
   const canManage = usePermission('workOrder:manage');
   const nowMs = useNow([toEpochMs(order.dueAt) + 1]);
   const points = useOrderPoints(order);
-  const { track, isLoaded } = useOrderTrack(order);
+  const { track, query: trackQuery } = useOrderTrack(order);
   const openPoints = points.filter(({ checkIn }) => !checkIn);
   const isActive = !canManage && order.status === 'accepted';
 
@@ -80,18 +80,22 @@ function LoadedOrder({ order, children }: PropsWithChildren<{ order: OrderDetail
           order={order}
           points={points}
           track={track}
-          isTrackLoaded={isLoaded}
+          isTrackLoaded={trackQuery.data !== undefined}
           style={{ height: mapHeight }}
           onExpand={() => navigation.navigate('OrderMap', { orderId: order.id })}
         />
         {order.acceptedAt !== null && !isActive && (
-          <FactTiles
-            facts={{
-              Started: track.startedAt ? formatTime(track.startedAt, timeZone) : UNKNOWN_VALUE,
-              'Track length': track.end ? formatDistance(track.lengthM) : UNKNOWN_VALUE,
-              Duration: track.end ? formatDuration(getTrackDurationMs(track)) : UNKNOWN_VALUE,
-            }}
-          />
+          <QueryView query={trackQuery} skeletonHeights={[62]} sectionName="Track">
+            {() => (
+              <FactTiles
+                facts={{
+                  Started: track.startedAt ? formatTime(track.startedAt, timeZone) : UNKNOWN_VALUE,
+                  'Track length': track.end ? formatDistance(track.lengthM) : UNKNOWN_VALUE,
+                  Duration: track.end ? formatDuration(getTrackDurationMs(track)) : UNKNOWN_VALUE,
+                }}
+              />
+            )}
+          </QueryView>
         )}
         {order.note !== null && (
           <Card style={{ gap: 3 }}>
@@ -116,9 +120,7 @@ export function OrderDetailScreen({ route }: StackRouteProps<'OrderDetail'>): Re
   ) : (
     <StackScreen title="Work order">
       <ScrollBody>
-        <QueryView query={query} skeletonHeights={[260, 200, 120]}>
-          {() => null}
-        </QueryView>
+        <QueryView query={query} skeletonHeights={[260, 200, 120]} />
       </ScrollBody>
     </StackScreen>
   );

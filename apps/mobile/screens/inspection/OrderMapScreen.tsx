@@ -1,4 +1,10 @@
-import { formatDistance, formatDuration, getTrackDurationMs, type OrderDetail } from '@headgate/domain';
+import {
+  formatDistance,
+  formatDuration,
+  getTrackDurationMs,
+  type OrderDetail,
+  type Track,
+} from '@headgate/domain';
 import { spacing } from '@headgate/theme';
 import type { ReactNode } from 'react';
 import { OrderMap } from '@/components/inspection/OrderMap';
@@ -12,18 +18,31 @@ import { useOrder } from '@/hooks/useOrders';
 import { useBottomMargin } from '@/hooks/useScreenMargins';
 import type { StackRouteProps } from '@/navigation/types';
 
+function describeTrack(track: Track): string {
+  if (!track.end) return 'No track recorded';
+  const gapText = track.segments.length > 1 ? ' · dotted where nothing was recorded' : '';
+  return `${formatDistance(track.lengthM)} in ${formatDuration(getTrackDurationMs(track))}${gapText}`;
+}
+
 function LargeMap({ order }: { order: OrderDetail }): ReactNode {
   const points = useOrderPoints(order);
-  const { track, isLoaded } = useOrderTrack(order);
+  const { track, query } = useOrderTrack(order);
   return (
     <>
-      <OrderMap order={order} points={points} track={track} isTrackLoaded={isLoaded} style={{ flex: 1 }} />
-      {track.end && (
-        <Text variant="caption" isCentered>
-          {formatDistance(track.lengthM)} in {formatDuration(getTrackDurationMs(track))}
-          {track.segments.length > 1 && ' · dotted where nothing was recorded'}
-        </Text>
-      )}
+      <OrderMap
+        order={order}
+        points={points}
+        track={track}
+        isTrackLoaded={query.data !== undefined}
+        style={{ flex: 1 }}
+      />
+      <QueryView query={query} skeletonHeights={[16]} sectionName="Track">
+        {() => (
+          <Text variant="caption" isCentered>
+            {describeTrack(track)}
+          </Text>
+        )}
+      </QueryView>
     </>
   );
 }

@@ -1,33 +1,42 @@
 import { heights, radii, spacing } from '@headgate/theme';
 import { useFocusEffect } from '@react-navigation/native';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Scan from 'lucide-react-native/icons/scan';
 import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { BackHandler, Platform, ScrollView, View } from 'react-native';
 import { GateCard } from '@/components/gates/GateCard';
-import { buildMapSites } from '@/components/map/mapSites';
+import { buildMapSites, type MarkerFilter, markerFilters } from '@/components/map/mapSites';
+import { MapToolbar } from '@/components/map/MapToolbar';
 import { MapView, type MapViewHandle } from '@/components/map/MapView';
 import { StationCard } from '@/components/stations/StationCard';
-import { ChipGroup } from '@/components/ui/ChipGroup';
+import { EdgeFade } from '@/components/ui/EdgeFade';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { GateIcon } from '@/components/ui/icons';
 import { OfflineBar } from '@/components/ui/OfflineBar';
 import { QueryView } from '@/components/ui/QueryView';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { createStyleHook } from '@/contexts/ThemeContext';
 import { useGates } from '@/hooks/useGates';
 import { useTopMargin, useBottomInset } from '@/hooks/useScreenMargins';
 import { useStations } from '@/hooks/useStations';
 import { type TabRouteProps, useAppNavigation } from '@/navigation/types';
-import type { MapMarker, MapPageMessage } from '@/webviews/map/protocol';
+import type { MapPageMessage } from '@/webviews/map/protocol';
 
-const markerFilters = {
-  All: () => true,
-  Gates: ({ icon }) => icon === 'gate',
-  Alarm: ({ tone }) => tone === 'danger',
-} satisfies Record<string, (marker: MapMarker) => boolean>;
-type MarkerFilter = keyof typeof markerFilters;
+const emptyStates = {
+  All: {
+    icon: MapPin,
+    title: 'Nothing on the map yet',
+    message: 'Stations and gates appear here once an administrator adds them.',
+  },
+  Gates: {
+    icon: GateIcon,
+    title: 'No gates yet',
+    message: 'An administrator can add one on a station’s screen.',
+  },
+  Alarm: { icon: CircleCheck, title: 'No alarms', message: 'Choose All to see every station.' },
+};
 
 export function MapScreen({ route, navigation: { setParams } }: TabRouteProps<'Map'>): ReactNode {
   const styles = useStyles();
@@ -35,11 +44,12 @@ export function MapScreen({ route, navigation: { setParams } }: TabRouteProps<'M
   const margins = { top: useTopMargin(), bottom: useBottomInset() };
   const stationsQuery = useStations();
   const stations = stationsQuery.data;
-  const gates = useGates().data;
+  const gatesQuery = useGates();
+  const gates = gatesQuery.data;
   const mapRef = useRef<MapViewHandle>(null);
   const [filter, setFilter] = useState<MarkerFilter>('All');
   const [cardHeight, setCardHeight] = useState(0);
-  const [offlineBarHeight, setOfflineBarHeight] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState<number>(heights.touchTarget);
   const selectedId = route.params?.selectedId;
 
   const sites = useMemo(() => buildMapSites(stations ?? [], gates ?? []), [stations, gates]);
@@ -50,14 +60,6 @@ export function MapScreen({ route, navigation: { setParams } }: TabRouteProps<'M
       ),
     [sites, filter, selectedId],
   );
-  const filterOptions = (['All', 'Gates', 'Alarm'] as const).map((value) => ({
-    value,
-    label: value,
-    count:
-      value === 'All'
-        ? undefined
-        : sites.flatMap(({ markers }) => markers).filter(markerFilters[value]).length,
-  }));
 
   // The markers that a filter leaves may all be outside the current view.
   useEffect(() => mapRef.current?.fitContent(), [filter]);
@@ -83,16 +85,12 @@ export function MapScreen({ route, navigation: { setParams } }: TabRouteProps<'M
     if (gate) return <GateCard key={gate.id} gate={gate} />;
     const station = stations?.find(({ id }) => id === selectedId);
     if (station) return <StationCard station={station} />;
-    if (stations?.length) return null;
+    if (visibleSites.length > 0 && gates) return null;
+    if (stations && !gates)
+      return <QueryView query={gatesQuery} skeletonHeights={[44]} sectionName="Gates" />;
     return (
       <QueryView query={stationsQuery} skeletonHeights={[44, 60]}>
-        {() => (
-          <EmptyState
-            icon={MapPin}
-            title="Nothing on the map yet"
-            message="Stations and gates appear here once an administrator adds them."
-          />
-        )}
+        {() => <EmptyState {...emptyStates[sites.length > 0 ? filter : 'All']} />}
       </QueryView>
     );
   }
@@ -104,28 +102,23 @@ export function MapScreen({ route, navigation: { setParams } }: TabRouteProps<'M
         ref={mapRef}
         sites={visibleSites}
         selectedId={selectedId}
-        topInset={margins.top + heights.touchTarget + offlineBarHeight}
+        topInset={margins.top + headerHeight}
         bottomInset={margins.bottom + (card && selectedId ? cardHeight : 0)}
         onMessage={handleMapMessage}
       />
+      <EdgeFade edge="top" height={margins.top + 2 * heights.touchTarget} />
+      <EdgeFade edge="bottom" height={margins.bottom} />
       <Column gap={8} style={[styles.overlay, margins]}>
-        <Row align="flex-start" justify="space-between" style={styles.toolbar}>
-          <View style={styles.filters}>
-            <ChipGroup label="Show" options={filterOptions} value={filter} onChange={setFilter} />
-          </View>
-          <IconButton
-            icon={CalendarClock}
-            label="Dispatch"
-            isLabelVisible
-            onPress={() => navigation.navigate('Dispatch')}
-          />
-        </Row>
-        <View
-          style={styles.offlineBar}
-          onLayout={({ nativeEvent }) => setOfflineBarHeight(nativeEvent.layout.height)}
+        <Column
+          gap={8}
+          style={styles.header}
+          onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
         >
-          <OfflineBar query={stationsQuery} />
-        </View>
+          <MapToolbar sites={sites} filter={filter} onFilterChange={setFilter} />
+          <View style={styles.offlineBar}>
+            <OfflineBar query={stationsQuery} />
+          </View>
+        </Column>
         <View style={styles.spacer}>
           <IconButton
             icon={Scan}
@@ -148,8 +141,7 @@ export function MapScreen({ route, navigation: { setParams } }: TabRouteProps<'M
 
 const useStyles = createStyleHook((colors) => ({
   overlay: { position: 'absolute', left: 10, right: 10, pointerEvents: 'box-none' },
-  toolbar: { paddingHorizontal: 2, pointerEvents: 'box-none' },
-  filters: { flexShrink: 1 },
+  header: { pointerEvents: 'box-none' },
   offlineBar: { borderRadius: radii.notice, backgroundColor: colors.surface },
   spacer: { flexGrow: 1, pointerEvents: 'box-none' },
   fitButton: { position: 'absolute', right: 2 },

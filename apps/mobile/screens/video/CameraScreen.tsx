@@ -19,9 +19,8 @@ export function CameraScreen({ route }: StackRouteProps<'Camera'>): ReactNode {
           {() => (
             <EmptyState
               icon={VideoOff}
-              tone="neutral"
-              title="Camera not found"
-              message="An administrator has deleted it."
+              title="This camera was deleted"
+              message="Go back to choose another one."
             />
           )}
         </QueryView>

@@ -77,8 +77,8 @@ function fitContent(): void {
 
 function handleMessage(message: MapHostMessage): void {
   switch (message.type) {
-    case 'setBasemap': {
-      const { scheme, tileUrl, metadata } = message;
+    case 'setScheme': {
+      const { scheme } = message;
       const variables = {
         ...getCssVariables(scheme),
         '--track': chartSeriesColors[scheme][2],
@@ -86,6 +86,10 @@ function handleMessage(message: MapHostMessage): void {
       };
       for (const [name, value] of Object.entries(variables))
         document.documentElement.style.setProperty(name, value);
+      break;
+    }
+    case 'setBasemap': {
+      const { tileUrl, metadata } = message;
       attribution.textContent = metadata?.attribution ?? '';
       tileLayer?.remove();
       if (metadata && metadata.maxZoom !== null) {

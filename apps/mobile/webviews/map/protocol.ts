@@ -34,7 +34,8 @@ export interface MapInsets {
 }
 
 export type MapHostMessage =
-  | { type: 'setBasemap'; scheme: ColorScheme; tileUrl: string; metadata: TileMetadata | undefined }
+  | { type: 'setScheme'; scheme: ColorScheme }
+  | { type: 'setBasemap'; tileUrl: string; metadata: TileMetadata | undefined }
   | { type: 'retryTiles' }
   | { type: 'setSites'; sites: MapSite[] }
   | { type: 'setViewport'; insets: MapInsets; selectedId: string | null }
