@@ -34,7 +34,7 @@ export function OpeningInput({ label, text, onChange }: OpeningInputProps): Reac
   const setOpening = (value: number): void => onChange(String(Math.round(value)));
   return (
     <Field error={error?.issues[0]?.message}>
-      <Row justify="center" gap={18}>
+      <Row justify="center" gap={10}>
         <IconButton
           icon={Minus}
           label="1% less"
@@ -50,7 +50,7 @@ export function OpeningInput({ label, text, onChange }: OpeningInputProps): Reac
             maxFontSizeMultiplier={1}
             value={text}
             onChangeText={onChange}
-            style={[styles.input, { width: Math.min(3, Math.max(2, text.length)) * DIGIT_WIDTH }]}
+            style={styles.input}
           />
           <Text color="textMuted">%</Text>
         </Row>
@@ -63,7 +63,7 @@ export function OpeningInput({ label, text, onChange }: OpeningInputProps): Reac
       </Row>
       <Column gap={0}>
         <Slider
-          aria-label={`${label} slider`}
+          accessibilityLabel={`${label} slider`}
           aria-valuenow={openingPct}
           minimumValue={0}
           maximumValue={100}
@@ -89,12 +89,15 @@ const useStyles = createStyleHook((colors) => ({
   input: {
     ...textVariants.hero,
     lineHeight: undefined,
+    // Constant: on Android, a layout change of the focused input selects its text, so 40 would become 0.
+    width: 3 * DIGIT_WIDTH,
     padding: 0,
-    textAlign: 'center',
+    textAlign: 'right',
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  value: { minWidth: 4 * DIGIT_WIDTH },
+  // Centres a value of two digits.
+  value: { paddingRight: DIGIT_WIDTH - 6 },
   slider: { height: heights.touchTarget, marginVertical: -6 },
 }));
