@@ -8,7 +8,7 @@ import { fetchStatistics, fetchUsage } from '@/services/statisticsApi';
 
 /**
  * Reports have no stream topic, so they are refetched when their screen is shown and then every minute.
- * `refetchInterval` would continue in a hidden tab, which is frozen and never renders to turn it off.
+ * `refetchInterval` would continue in a hidden tab.
  */
 function useRefetchWhileFocused(districtId: string, reportName: string): void {
   const queryClient = useQueryClient();

@@ -33,7 +33,7 @@ export function TabNavigator(): ReactNode {
       tabBar={(props) => <FloatingTabBar {...props} />}
       screenOptions={{
         headerShown: false,
-        freezeOnBlur: true,
+        // No `freezeOnBlur`: React 19 can retry three or more suspended tabs in an endless loop.
         ...(!isMotionReduced && {
           animation: 'fade',
           transitionSpec: { animation: 'timing', config: { duration: TAB_FADE_MS } },

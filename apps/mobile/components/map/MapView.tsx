@@ -1,4 +1,5 @@
 import type { Coordinates, Position, Track } from '@headgate/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, type Ref, useEffect, useImperativeHandle } from 'react';
 import { useAdapters } from '@/contexts/AdaptersContext';
@@ -58,7 +59,12 @@ export function MapView({
     [postToPage, topInset, bottomInset, selectedId],
   );
   useEffect(() => postToPage({ type: 'setPin', pin }), [postToPage, pin]);
-  useEffect(() => sites && postToPage({ type: 'setSites', sites }), [postToPage, sites]);
+  // A hidden map gets no live updates.
+  const shownSites = useIsFocused() ? sites : undefined;
+  useEffect(
+    () => shownSites && postToPage({ type: 'setSites', sites: shownSites }),
+    [postToPage, shownSites],
+  );
   // Before the points, so that the first fit includes the track.
   useEffect(
     () => trackSegments && postToPage({ type: 'setTrack', segments: trackSegments }),
