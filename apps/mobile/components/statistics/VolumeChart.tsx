@@ -5,8 +5,9 @@ import { Notice } from '@/components/ui/Notice';
 import { Quantity } from '@/components/ui/Quantity';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/ThemeContext';
+import { createBarAxis } from './BarPlot';
 import { ChartHeader } from './ChartHeader';
-import { createBarAxis, PeriodBarChart } from './PeriodBarChart';
+import { PeriodBarChart } from './PeriodBarChart';
 import { listPeriodTicks } from './timeTicks';
 import { describeIncompleteBuckets, formatExactVolume, formatPeriod, getVolumeNote } from './usageText';
 
