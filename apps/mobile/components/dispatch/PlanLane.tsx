@@ -86,7 +86,7 @@ export function PlanLane({ gateName, plans, period, draft, onFreeTimePress }: Pl
           onPress={handleFreeTimePress}
         />
       )}
-      {plans.map((plan) => {
+      {plans.map((plan, index) => {
         const interval = getPlanInterval(plan);
         if (plan.status === 'cancelled' || !doIntervalsOverlap(interval, period)) return null;
         const { box, color, tint } = getBlockColors(plan, colors);
@@ -99,7 +99,8 @@ export function PlanLane({ gateName, plans, period, draft, onFreeTimePress }: Pl
         ];
         return (
           <Touchable
-            key={plan.id}
+            // A recycled lane reuses its blocks for the next gate's plans.
+            key={index}
             aria-label={label.filter(Boolean).join(', ')}
             hitSlop={{ left: 4, right: 4 }}
             style={[styles.target, getBounds(interval)]}
@@ -107,9 +108,11 @@ export function PlanLane({ gateName, plans, period, draft, onFreeTimePress }: Pl
           >
             <View style={[styles.block, box, hasLabel && styles.labelledBlock]}>
               {tint && <View style={[StyleSheet.absoluteFill, { backgroundColor: tint }]} />}
-              <Text variant="badge" numberOfLines={1} maxFontSizeMultiplier={1.1} style={{ color }}>
-                {[deviation && '!', hasLabel && `${plan.targetPct}%`].filter(Boolean).join(' ')}
-              </Text>
+              {(hasLabel || deviation) && (
+                <Text variant="badge" numberOfLines={1} maxFontSizeMultiplier={1.1} style={{ color }}>
+                  {[deviation && '!', hasLabel && `${plan.targetPct}%`].filter(Boolean).join(' ')}
+                </Text>
+              )}
             </View>
           </Touchable>
         );
