@@ -16,9 +16,7 @@ export function SeriesLabels({ labels, variant }: SeriesLabelsProps): ReactNode 
       {labels.map((label, index) => (
         <Row key={index} gap={5} style={styles.label}>
           <SeriesDot seriesIndex={index} />
-          <Text variant={variant} numberOfLines={1}>
-            {label}
-          </Text>
+          <Text variant={variant}>{label}</Text>
         </Row>
       ))}
     </Row>

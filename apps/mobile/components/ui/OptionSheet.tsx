@@ -70,7 +70,7 @@ export function OptionSheet<Value>({
                 isSelected ? (
                   <CircleCheck size={22} color={colors.primaryText} />
                 ) : (
-                  <Circle size={22} color={colors.progressBackground} />
+                  <Circle size={22} strokeWidth={1.5} color={colors.textMuted} />
                 )
               }
               onPress={() => selectOption(item.value)}

@@ -52,7 +52,7 @@ export function SignInScreen(): ReactNode {
       <ErrorNotice error={requestError} />
       <Button label="Sign in" isLoading={formState.isSubmitting} onPress={submitForm} />
       <Text variant="caption" isCentered>
-        Forgot your password? Your administrator can reset it.
+        Forgot your password? Ask your administrator.
       </Text>
     </WelcomeLayout>
   );
