@@ -12,6 +12,9 @@ export const fontAssets = {
   GeistSemiBold: Geist_600SemiBold,
 };
 
+/** Upper limit of the system's text size setting. */
+export const MAX_FONT_SCALE = 1.6;
+
 function createTextStyle(
   fontFamily: keyof typeof fontAssets,
   fontSize: number,

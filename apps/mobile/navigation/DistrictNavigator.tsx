@@ -53,7 +53,8 @@ export function DistrictNavigator(): ReactNode {
       ref={navigationRef}
       onReady={() => setIsNavigationReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* From iOS 26, a back swipe would otherwise start anywhere, also on a map, a chart or a slider. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="StationDetail" component={StationDetailScreen} />
         <Stack.Screen name="GateDetail" component={GateDetailScreen} />

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { useNow } from '@/hooks/useNow';
+import { announceLiveChange } from '@/utils/accessibility';
 import { playOutcomeHaptic } from '@/utils/haptics';
 import { commandStatusStyles } from './gateStatus';
 
@@ -15,7 +16,10 @@ export function CommandNotice({ gate }: { gate: Gate }): ReactNode {
   const status = command?.status;
   const previousStatus = useRef(status);
   useEffect(() => {
-    if (previousStatus.current === 'pending' && status !== 'pending') playOutcomeHaptic(status === 'done');
+    if (previousStatus.current === 'pending' && status && status !== 'pending') {
+      playOutcomeHaptic(status === 'done');
+      announceLiveChange(commandStatusStyles[status].label);
+    }
     previousStatus.current = status;
   }, [status]);
 

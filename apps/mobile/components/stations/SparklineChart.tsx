@@ -43,6 +43,7 @@ export function SparklineChart({ values, limit, timeLabels, unit }: SparklineCha
 
   return (
     <View
+      accessible
       role="img"
       aria-label={`Chart from ${formatNumber(low)} to ${formatNumber(high)} ${unit}`}
       style={{ height: SPARKLINE_HEIGHT }}

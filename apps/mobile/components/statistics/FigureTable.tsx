@@ -5,6 +5,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { Column } from '@/components/ui/Stack';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { createStyleHook } from '@/contexts/ThemeContext';
 
 const DIGIT_WIDTH = 8.2;
@@ -38,7 +39,7 @@ function estimateWidth(figure: string): number {
 /** A card with a label column and right-aligned columns that are as wide as their longest figure. */
 export function FigureTable({ headings: [labelHeading, ...headings], rows }: FigureTableProps): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const columnWidths = headings.map(
     (heading, index) =>
       fontScale *

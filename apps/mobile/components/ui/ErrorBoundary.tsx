@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { deleteStoredCache } from '@/services/queryCache';
@@ -14,6 +15,11 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  /** After an error in the first render, nothing else would hide the splash screen. */
+  override componentDidCatch(): void {
+    hideSplashScreen();
   }
 
   override render(): ReactNode {

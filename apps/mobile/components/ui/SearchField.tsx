@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { createStyleHook, useTheme } from '@/contexts/ThemeContext';
 import { useInputStyles } from './Field';
 import { Touchable } from './Touchable';
@@ -26,6 +27,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         placeholder={label}
         placeholderTextColor={colors.textMuted}
         keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"

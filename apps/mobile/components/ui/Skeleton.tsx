@@ -8,7 +8,7 @@ import { Column } from './Stack';
 export function Skeleton({ heights }: { heights: readonly number[] }): ReactNode {
   const styles = useStyles();
   return (
-    <Column role="progressbar" aria-label="Loading">
+    <Column accessible role="progressbar" aria-label="Loading">
       {heights.map((height, index) => (
         <View key={index} style={[styles.block, { height, opacity: Math.max(0.25, 0.7 - index * 0.08) }]} />
       ))}

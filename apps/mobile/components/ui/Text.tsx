@@ -1,7 +1,7 @@
 import { getToneColor, type Palette, type Tone } from '@headgate/theme';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { type TextVariant, textVariants } from '@/constants/typography';
+import { MAX_FONT_SCALE, type TextVariant, textVariants } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 
 export interface TextProps extends NativeTextProps {
@@ -22,7 +22,7 @@ export function Text({ variant = 'body', color, tone, isCentered, style, ...prop
   };
   return (
     <NativeText
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[textVariants[variant], colorStyle, isCentered && { textAlign: 'center' }, style]}
     />

@@ -2,6 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/contexts/ThemeContext';
 import { Field, useInputStyles } from './Field';
 import { Text } from './Text';
@@ -44,6 +45,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={scheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...(isPassword && { secureTextEntry: !isRevealed, autoCapitalize: 'none', autoCorrect: false })}
           {...props}
           onFocus={() => setIsFocused(true)}

@@ -129,7 +129,11 @@ export function MapScreen({ route, navigation: { setParams } }: TabRouteProps<'M
         </View>
         {card && (
           <View style={styles.card} onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}>
-            <ScrollView bounces={false} contentContainerStyle={styles.cardContent}>
+            <ScrollView
+              bounces={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.cardContent}
+            >
               {card}
             </ScrollView>
           </View>
