@@ -52,6 +52,7 @@ export function GateLanes({ gates, plans, period, nowMs }: GateLanesProps): Reac
           gateName={name}
           plans={gatePlans}
           period={period}
+          nowMs={nowMs}
           onFreeTimePress={canManagePlans && period.endMs > nowMs ? startPlan : undefined}
         />
       </>

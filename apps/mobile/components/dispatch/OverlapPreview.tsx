@@ -84,6 +84,7 @@ export function OverlapPreview({
             gateName={gateName}
             plans={plans}
             period={period}
+            nowMs={nowMs}
             draft={{ ...candidate, hasConflict: Boolean(conflict) }}
           />
         </TimeAxis>

@@ -25,6 +25,7 @@ interface PlanLaneProps {
   gateName: string;
   plans: readonly DispatchPlan[];
   period: TimelinePeriod;
+  nowMs: number;
   /** The interval that is being chosen in the form. */
   draft?: Interval & { hasConflict: boolean };
   onFreeTimePress?: ((atMs: number) => void) | undefined;
@@ -50,7 +51,14 @@ function getBlockColors(
 }
 
 /** One gate's plans along a time axis. */
-export function PlanLane({ gateName, plans, period, draft, onFreeTimePress }: PlanLaneProps): ReactNode {
+export function PlanLane({
+  gateName,
+  plans,
+  period,
+  nowMs,
+  draft,
+  onFreeTimePress,
+}: PlanLaneProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { timeZone } = useDistrict();
@@ -117,6 +125,9 @@ export function PlanLane({ gateName, plans, period, draft, onFreeTimePress }: Pl
           </Touchable>
         );
       })}
+      {period.startMs <= nowMs && nowMs < period.endMs && (
+        <View style={[styles.nowLine, { left: `${getPositionPct(period, nowMs)}%` }]} />
+      )}
       {draft && draft.startMs < draft.endMs && (
         <View
           style={[
@@ -135,6 +146,14 @@ const useStyles = createStyleHook((colors) => ({
   lane: { height: heights.touchTarget, marginVertical: -BLOCK_MARGIN, justifyContent: 'center' },
   track: { height: BLOCK_HEIGHT, borderRadius: 9, backgroundColor: colors.surfaceRaised },
   gridLine: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.surface },
+  nowLine: {
+    position: 'absolute',
+    top: BLOCK_MARGIN - 4,
+    bottom: 0,
+    width: 1,
+    backgroundColor: colors.text,
+    pointerEvents: 'none',
+  },
   target: { position: 'absolute', top: 0, bottom: 0, minWidth: 6, justifyContent: 'center' },
   block: {
     height: BLOCK_HEIGHT,

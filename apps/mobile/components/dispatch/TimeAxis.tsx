@@ -13,7 +13,7 @@ const NOW_LABEL_WIDTH = 44;
 interface TimeAxisProps {
   period: TimelinePeriod;
   nowMs: number;
-  /** The lanes that the now line crosses. */
+  /** The lanes below the axis. */
   children: ReactNode;
 }
 
@@ -43,14 +43,11 @@ export function TimeAxis({ period, nowMs, children }: TimeAxisProps): ReactNode 
       </View>
       {children}
       {nowPct !== null && (
-        <>
-          <View style={[styles.nowLine, { left: `${nowPct}%` }]} />
-          <View style={[styles.nowLabel, { left: `${Math.min(96, Math.max(4, nowPct))}%` }]}>
-            <Text variant="badge" color="background" maxFontSizeMultiplier={1}>
-              {formatTime(nowMs, timeZone)}
-            </Text>
-          </View>
-        </>
+        <View style={[styles.nowLabel, { left: `${Math.min(96, Math.max(4, nowPct))}%` }]}>
+          <Text variant="badge" color="background" maxFontSizeMultiplier={1}>
+            {formatTime(nowMs, timeZone)}
+          </Text>
+        </View>
       )}
     </View>
   );
@@ -59,14 +56,6 @@ export function TimeAxis({ period, nowMs, children }: TimeAxisProps): ReactNode 
 const useStyles = createStyleHook((colors) => ({
   axis: { height: AXIS_HEIGHT + 4 },
   tick: { position: 'absolute', top: 2 },
-  nowLine: {
-    position: 'absolute',
-    top: AXIS_HEIGHT,
-    bottom: 0,
-    width: 1,
-    backgroundColor: colors.text,
-    pointerEvents: 'none',
-  },
   nowLabel: {
     position: 'absolute',
     width: NOW_LABEL_WIDTH,

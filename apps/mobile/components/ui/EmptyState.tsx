@@ -35,5 +35,5 @@ export function EmptyState({ icon, tone = 'primary', title, message, children }:
 
 const styles = StyleSheet.create({
   container: { paddingVertical: 32, paddingHorizontal: 12 },
-  text: { maxWidth: 300 },
+  text: { maxWidth: 270 },
 });

@@ -13,6 +13,7 @@ export function FloatingButton(props: Pick<ButtonProps, 'label' | 'onPress'>): R
 const styles = StyleSheet.create({
   button: {
     position: 'absolute',
+    zIndex: 1,
     right: spacing.gutter,
     borderRadius: radii.pill,
     boxShadow: '0 10px 24px rgba(0,0,0,0.25)',

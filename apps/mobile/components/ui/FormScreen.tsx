@@ -2,8 +2,8 @@ import { spacing } from '@headgate/theme';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { ScreenFooter } from 'react-native-screens';
 import { useBottomMargin } from '@/hooks/useScreenMargins';
+import { ScreenFooter } from './ScreenFooter';
 import { Column } from './Stack';
 import { StackScreen, type StackScreenProps } from './StackScreen';
 

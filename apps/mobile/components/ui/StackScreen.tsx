@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ScreenFooter } from 'react-native-screens';
 import { Screen } from './Screen';
+import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 export interface StackScreenProps extends Omit<ScreenHeaderProps, 'onBack'> {

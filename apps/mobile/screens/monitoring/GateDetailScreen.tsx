@@ -40,12 +40,14 @@ export function GateDetailScreen({ route, navigation }: StackRouteProps<'GateDet
     <StackScreen
       title="Gate"
       actions={
-        <IconButton
-          icon={CalendarClock}
-          label="Plans"
-          isLabelVisible
-          onPress={() => navigation.navigate('Dispatch', { gateId })}
-        />
+        query.data && (
+          <IconButton
+            icon={CalendarClock}
+            label="Plans"
+            isLabelVisible
+            onPress={() => navigation.navigate('Dispatch', { gateId })}
+          />
+        )
       }
     >
       <ScrollBody>

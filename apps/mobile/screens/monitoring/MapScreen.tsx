@@ -106,7 +106,7 @@ export function MapScreen({ route, navigation: { setParams } }: TabRouteProps<'M
         bottomInset={margins.bottom + (card && selectedId ? cardHeight : 0)}
         onMessage={handleMapMessage}
       />
-      <EdgeFade edge="top" height={margins.top + 2 * heights.touchTarget} />
+      <EdgeFade edge="top" height={margins.top + heights.touchTarget + 24} />
       <EdgeFade edge="bottom" height={margins.bottom} />
       <Column gap={8} style={[styles.overlay, margins]}>
         <Column
@@ -147,7 +147,8 @@ const useStyles = createStyleHook((colors) => ({
   overlay: { position: 'absolute', left: 10, right: 10, pointerEvents: 'box-none' },
   header: { pointerEvents: 'box-none' },
   offlineBar: { borderRadius: radii.notice, backgroundColor: colors.surface },
-  spacer: { flexGrow: 1, pointerEvents: 'box-none' },
+  // A tall card scrolls rather than cover the selected marker.
+  spacer: { flexGrow: 1, minHeight: heights.touchTarget, pointerEvents: 'box-none' },
   fitButton: { position: 'absolute', right: 2 },
   card: {
     flexShrink: 1,

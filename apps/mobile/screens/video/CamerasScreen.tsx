@@ -60,7 +60,7 @@ export function CamerasScreen({ route }: StackRouteProps<'Cameras'>): ReactNode 
           <EmptyState
             icon={Video}
             title="No cameras yet"
-            message="Cameras appear here once an administrator adds them in the web console."
+            message="Cameras appear here once an administrator adds them in the admin console."
           />
         )
       }

@@ -45,20 +45,29 @@ let pin: Coordinates | null = null;
 let hasFailedTiles = false;
 let hasFittedContent = false;
 
-function getPadding(markerCount: number): L.FitBoundsOptions {
+function getPadding({ top, bottom }: MapInsets): L.FitBoundsOptions {
   return {
-    paddingTopLeft: [labelMargins.left, insets.top + labelMargins.top],
-    paddingBottomRight: [
-      labelMargins.right,
-      insets.bottom + labelMargins.bottom + (markerCount - 1) * MARKER_HEIGHT_PX,
-    ],
+    paddingTopLeft: [labelMargins.left, insets.top + top],
+    paddingBottomRight: [labelMargins.right, insets.bottom + bottom],
     animate: isAnimated && hasFittedContent,
   };
 }
 
 function revealSelection(): void {
   const site = siteLayer.findSelectedSite();
-  if (site && map.getSize().y > 0) map.panInside(site, getPadding(site.markers.length));
+  const mapHeight = map.getSize().y;
+  if (!site || mapHeight === 0) return;
+  const siteMargins = {
+    top: labelMargins.top,
+    bottom: labelMargins.bottom + (site.markers.length - 1) * MARKER_HEIGHT_PX,
+  };
+  const markerOffset = site.markers.findIndex(({ id }) => id === siteLayer.selectedId) * MARKER_HEIGHT_PX;
+  const markerMargins = {
+    top: labelMargins.bottom - markerOffset,
+    bottom: labelMargins.bottom + markerOffset,
+  };
+  const doesSiteFit = insets.top + siteMargins.top + siteMargins.bottom + insets.bottom <= mapHeight;
+  map.panInside(site, getPadding(doesSiteFit ? siteMargins : markerMargins));
 }
 
 function fitContent(): void {
@@ -70,7 +79,7 @@ function fitContent(): void {
     map.options.zoomSnap = 0.25;
     map.fitBounds(orderBounds, { ...orderPadding, maxZoom: ORDER_DETAIL_ZOOM, animate: false });
   } else {
-    map.fitBounds(L.latLngBounds(positions), { ...getPadding(1), maxZoom: MAX_FIT_ZOOM });
+    map.fitBounds(L.latLngBounds(positions), { ...getPadding(labelMargins), maxZoom: MAX_FIT_ZOOM });
   }
   hasFittedContent = true;
 }

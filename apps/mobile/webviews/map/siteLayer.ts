@@ -22,7 +22,7 @@ interface RenderedMarker {
 /** Clusters the sites and keeps DOM elements only for those in view. */
 export class SiteLayer {
   sites: MapSite[] = [];
-  private selectedId: string | null = null;
+  selectedId: string | null = null;
   private renderedMarkers = new Map<string, RenderedMarker>();
   private index = this.buildIndex();
 
