@@ -48,7 +48,7 @@ export function PlanList({
     const gate = gates.find((candidate) => candidate.id === id);
     return (
       <Row justify="space-between" style={styles.section}>
-        <Text role="heading" variant="overline">
+        <Text role="heading" variant="overline" style={styles.sectionTitle}>
           {typeof gate?.openingPct === 'number' ? `${name} · now ${formatPercent(gate.openingPct)}` : name}
         </Text>
         {canManagePlans && gate && !gate.schedulePaused && (
@@ -91,5 +91,6 @@ export function PlanList({
 
 const styles = StyleSheet.create({
   section: { minHeight: heights.touchTarget, paddingLeft: 6, paddingBottom: 2 },
+  sectionTitle: { paddingVertical: 8 },
   pauseButton: { minHeight: heights.touchTarget, paddingHorizontal: 8, justifyContent: 'center' },
 });

@@ -33,9 +33,7 @@ export const EventRow = memo(function EventRow({ event }: { event: DistrictEvent
               </Row>
             )}
           </Row>
-          <Text variant="label" numberOfLines={2}>
-            {event.stationName ?? district.name}
-          </Text>
+          <Text variant="label">{event.stationName ?? district.name}</Text>
           <Text color="textSecondary" numberOfLines={3}>
             {event.message}
           </Text>

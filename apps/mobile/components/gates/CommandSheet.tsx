@@ -96,7 +96,7 @@ export function CommandSheet({ gate, intent: { action, targetPct }, onClose }: C
       )}
       {isOutcomeUnknown(error) && (
         <Text variant="caption">
-          Nothing is queued. If the command did get through, the gate shows it once you are back online.
+          Nothing is queued. If the command did get through, the gate’s card will show it.
         </Text>
       )}
     </ConfirmSheet>

@@ -10,19 +10,16 @@ import { Quantity } from '@/components/ui/Quantity';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { StationCameraButton } from '@/components/video/StationCameraButton';
-import { usePermission } from '@/contexts/SessionContext';
 import { usePendingCommandPolling } from '@/hooks/useGates';
 import { useNow } from '@/hooks/useNow';
 import { useStation } from '@/hooks/useStations';
 import { useAppNavigation } from '@/navigation/types';
 import { CommandNotice } from './CommandNotice';
-import { GateControls } from './GateControls';
 import { GateDrawing } from './GateDrawing';
 
-/** A gate's reported state, schedule and controls, on the map and on Gate detail. */
+/** A gate's reported state and schedule, on the map and on Gate detail. */
 export function GateCard({ gate }: { gate: Gate }): ReactNode {
   const navigation = useAppNavigation();
-  const canOperate = usePermission('gate:operate');
   const station = useStation(gate.stationId).data;
   const nowMs = useNow();
   usePendingCommandPolling(gate);
@@ -56,7 +53,6 @@ export function GateCard({ gate }: { gate: Gate }): ReactNode {
       {gate.travelError !== null && <Notice tone="danger" message={gate.travelError} />}
       <CommandNotice gate={gate} />
       <GateScheduleNotice gate={gate} />
-      {canOperate && <GateControls gate={gate} />}
     </>
   );
 }

@@ -6,10 +6,13 @@ import Square from 'lucide-react-native/icons/square';
 import { type ReactNode, useState } from 'react';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
+import { usePermission } from '@/contexts/SessionContext';
 import { CommandSheet } from './CommandSheet';
 
+/** Renders nothing for a role that may not operate gates. */
 export function GateControls({ gate }: { gate: Gate }): ReactNode {
   const [action, setAction] = useState<CommandAction | null>(null);
+  if (!usePermission('gate:operate')) return null;
   const getProps = (buttonAction: CommandAction): Pick<ButtonProps, 'disabled' | 'onPress'> => ({
     disabled: gate.lastCommand?.status === 'pending',
     onPress: () => setAction(buttonAction),

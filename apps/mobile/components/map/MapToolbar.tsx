@@ -39,5 +39,5 @@ export function MapToolbar({ sites, filter, onFilterChange }: MapToolbarProps): 
 
 const styles = StyleSheet.create({
   toolbar: { paddingHorizontal: 2, pointerEvents: 'box-none' },
-  filters: { flexShrink: 1 },
+  filters: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
 });

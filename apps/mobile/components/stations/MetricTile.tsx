@@ -26,4 +26,5 @@ export function MetricTile({ station, metric }: { station: Station; metric: Metr
   );
 }
 
-const styles = StyleSheet.create({ tile: { flex: 1, gap: 2 } });
+// A tile takes its own row rather than break its number.
+const styles = StyleSheet.create({ tile: { flexGrow: 1, minWidth: '48%', gap: 2 } });

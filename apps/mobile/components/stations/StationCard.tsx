@@ -19,7 +19,7 @@ export function StationCard({ station }: { station: Station }): ReactNode {
         badge={statusBadges[station.status]}
         onPress={() => navigation.navigate('StationDetail', { stationId: station.id })}
       />
-      <Row gap={28} wrap>
+      <Row wrap style={{ columnGap: 28 }}>
         {getStationMetrics(station.kind).map((metric) => (
           <MetricValue key={metric} station={station} metric={metric} variant="display" hasLabel />
         ))}

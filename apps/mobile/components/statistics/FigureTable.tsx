@@ -2,7 +2,7 @@ import { heights } from '@headgate/theme';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ListCard } from '@/components/ui/ListCard';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_FONT_SCALE } from '@/constants/typography';
@@ -45,19 +45,22 @@ export function FigureTable({ headings: [labelHeading, ...headings], rows }: Fig
       fontScale *
       Math.max(...[heading, ...rows.map(({ figures }) => figures[index] ?? '')].map(estimateWidth)),
   );
-  const renderFigures = (figures: readonly string[], variant: TextProps['variant']): ReactNode =>
-    figures.map((figure, index) => (
-      <Text key={index} variant={variant} style={[styles.figure, { minWidth: columnWidths[index] }]}>
-        {figure}
-      </Text>
-    ));
+  const renderFigures = (figures: readonly string[], variant: TextProps['variant']): ReactNode => (
+    <Row gap={7} style={styles.figures}>
+      {figures.map((figure, index) => (
+        <Text key={index} variant={variant} style={[styles.figure, { minWidth: columnWidths[index] }]}>
+          {figure}
+        </Text>
+      ))}
+    </Row>
+  );
 
   return (
     <ListCard>
       <View aria-hidden style={[styles.row, styles.headingRow]}>
-        <Column fill>
+        <View style={styles.label}>
           <Text variant="caption">{labelHeading}</Text>
-        </Column>
+        </View>
         {renderFigures(headings, 'caption')}
       </View>
       {rows.map(({ key, label, figures, leading, note, isTotal, onPress }) => {
@@ -76,15 +79,17 @@ export function FigureTable({ headings: [labelHeading, ...headings], rows }: Fig
             style={styles.row}
             {...(onPress ? { onPress } : { role: 'group' })}
           >
-            {leading}
-            <Column fill gap={0}>
-              <Text variant={variant}>{label}</Text>
-              {note?.text ? (
-                <Text variant="caption" tone={note.tone}>
-                  {note.text}
-                </Text>
-              ) : null}
-            </Column>
+            <Row gap={7} style={styles.label}>
+              {leading}
+              <Column fill gap={0}>
+                <Text variant={variant}>{label}</Text>
+                {note?.text ? (
+                  <Text variant="caption" tone={note.tone}>
+                    {note.text}
+                  </Text>
+                ) : null}
+              </Column>
+            </Row>
             {renderFigures(figures, variant)}
           </Container>
         );
@@ -98,11 +103,16 @@ const useStyles = createStyleHook((colors) => ({
     minHeight: heights.touchTarget,
     paddingVertical: 6,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 7,
+    alignContent: 'center',
+    columnGap: 7,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
   headingRow: { minHeight: 0, paddingTop: 14, paddingBottom: 8 },
+  // Figures that leave the label less than this move to their own line.
+  label: { flex: 1, minWidth: 96 },
+  figures: { marginLeft: 'auto' },
   figure: { flexShrink: 0, textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

@@ -1,5 +1,6 @@
 import { heights, radii } from '@headgate/theme';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { createStyleHook, useTheme } from '@/contexts/ThemeContext';
 import type { IconComponent } from './icons';
 import { Text } from './Text';
@@ -26,7 +27,9 @@ export function IconButton({
       aria-label={label}
       style={[styles.button, isLabelVisible && styles.labelled, style]}
     >
-      <Icon size={isLabelVisible ? 17 : 20} color={colors.text} />
+      <View>
+        <Icon size={isLabelVisible ? 17 : 20} color={colors.text} />
+      </View>
       {isLabelVisible && <Text variant="control">{label}</Text>}
     </Touchable>
   );
@@ -45,5 +48,5 @@ const useStyles = createStyleHook((colors) => ({
     justifyContent: 'center',
     gap: 7,
   },
-  labelled: { paddingHorizontal: 14 },
+  labelled: { flexShrink: 1, paddingHorizontal: 14 },
 }));

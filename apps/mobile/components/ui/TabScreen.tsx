@@ -32,7 +32,7 @@ export function TabScreen({ title, caption, onTitlePress, actions, children }: T
             {caption ?? district.name}
           </Text>
           <Row gap={5}>
-            <Text role="heading" variant="title" numberOfLines={1}>
+            <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
               {title}
             </Text>
             {onTitlePress && <ChevronDown size={18} color={colors.textMuted} />}
@@ -48,5 +48,5 @@ export function TabScreen({ title, caption, onTitlePress, actions, children }: T
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.gutter, paddingBottom: 12 },
-  title: { flex: 1, paddingLeft: 4 },
+  title: { flex: 1, minWidth: 138, paddingLeft: 4 },
 });

@@ -27,9 +27,7 @@ export function CameraCard({ camera, stationName }: { camera: Camera; stationNam
     <Card style={styles.card} onPress={() => navigation.navigate('Camera', { cameraId: camera.id })}>
       <Column fill gap={8} justify="center" style={styles.details}>
         <Column gap={2}>
-          <Text variant="label" numberOfLines={3}>
-            {camera.name}
-          </Text>
+          <Text variant="label">{camera.name}</Text>
           <Text variant="caption" numberOfLines={1}>
             {stationName}
           </Text>

@@ -113,7 +113,11 @@ export function DispatchScreen({ route, navigation }: StackRouteProps<'Dispatch'
               label={(gateId && gates[0]?.name) ?? 'All gates'}
               onPress={() => setIsChoosingGate(true)}
             />
-            {canManagePlans && period.endMs > nowMs && <Text variant="caption">Tap free time to plan</Text>}
+            {canManagePlans && period.endMs > nowMs && (
+              <Text variant="caption" style={styles.hint}>
+                Tap free time to plan
+              </Text>
+            )}
           </Row>
         </Card>
       )}
@@ -193,6 +197,7 @@ export function DispatchScreen({ route, navigation }: StackRouteProps<'Dispatch'
 
 const styles = StyleSheet.create({
   timeline: { gap: 0, paddingTop: 4, paddingBottom: 8 },
+  hint: { flex: 1, minWidth: 64, textAlign: 'right' },
   loading: { opacity: 0.35, pointerEvents: 'none' },
   hidden: { display: 'none' },
 });

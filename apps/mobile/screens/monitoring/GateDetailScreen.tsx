@@ -5,6 +5,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { type ReactNode, useState } from 'react';
 import { CommandHistory } from '@/components/gates/CommandHistory';
 import { GateCard } from '@/components/gates/GateCard';
+import { GateControls } from '@/components/gates/GateControls';
 import { GateNameSheet } from '@/components/gates/GateNameSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -56,8 +57,9 @@ export function GateDetailScreen({ route, navigation }: StackRouteProps<'GateDet
           {(gate) =>
             gate ? (
               <>
-                <Card>
-                  <GateCard key={gate.id} gate={gate} />
+                <Card key={gate.id}>
+                  <GateCard gate={gate} />
+                  <GateControls gate={gate} />
                 </Card>
                 {canAdminister && (
                   <Row>

@@ -6,6 +6,7 @@ import Scan from 'lucide-react-native/icons/scan';
 import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { BackHandler, Platform, ScrollView, View } from 'react-native';
 import { GateCard } from '@/components/gates/GateCard';
+import { GateControls } from '@/components/gates/GateControls';
 import { buildMapSites, type MarkerFilter, markerFilters } from '@/components/map/mapSites';
 import { MapToolbar } from '@/components/map/MapToolbar';
 import { MapView, type MapViewHandle } from '@/components/map/MapView';
@@ -51,6 +52,7 @@ export function MapScreen({ route, navigation: { setParams } }: TabRouteProps<'M
   const [cardHeight, setCardHeight] = useState(0);
   const [headerHeight, setHeaderHeight] = useState<number>(heights.touchTarget);
   const selectedId = route.params?.selectedId;
+  const selectedGate = gates?.find(({ id }) => id === selectedId);
 
   const sites = useMemo(() => buildMapSites(stations ?? [], gates ?? []), [stations, gates]);
   const visibleSites = useMemo(
@@ -80,9 +82,7 @@ export function MapScreen({ route, navigation: { setParams } }: TabRouteProps<'M
   }
 
   function renderCard(): ReactNode {
-    const gate = gates?.find(({ id }) => id === selectedId);
-    // The key closes an open confirmation when another gate is selected.
-    if (gate) return <GateCard key={gate.id} gate={gate} />;
+    if (selectedGate) return <GateCard gate={selectedGate} />;
     const station = stations?.find(({ id }) => id === selectedId);
     if (station) return <StationCard station={station} />;
     if (visibleSites.length > 0 && gates) return null;
@@ -128,14 +128,17 @@ export function MapScreen({ route, navigation: { setParams } }: TabRouteProps<'M
           />
         </View>
         {card && (
-          <View style={styles.card} onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}>
-            <ScrollView
-              bounces={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.cardContent}
-            >
+          <View
+            // The key closes an open confirmation when another gate is selected.
+            key={selectedId}
+            style={styles.card}
+            onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+          >
+            <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.cardContent}>
               {card}
             </ScrollView>
+            {/* Outside the scroll view, so that Stop is always in reach. */}
+            {selectedGate && <GateControls gate={selectedGate} />}
           </View>
         )}
       </Column>
@@ -152,11 +155,14 @@ const useStyles = createStyleHook((colors) => ({
   fitButton: { position: 'absolute', right: 2 },
   card: {
     flexShrink: 1,
+    padding: spacing.gutter,
+    paddingTop: 12,
+    gap: spacing.gap,
     borderRadius: radii.panel,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
-  cardContent: { padding: spacing.gutter, paddingTop: 12, gap: spacing.gap },
+  cardContent: { gap: spacing.gap },
 }));

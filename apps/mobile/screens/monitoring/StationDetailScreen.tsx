@@ -52,7 +52,7 @@ export function StationDetailScreen({ route, navigation }: StackRouteProps<'Stat
           {() =>
             station ? (
               <>
-                <Row align="stretch">
+                <Row align="stretch" wrap>
                   {getStationMetrics(station.kind).map((metric) => (
                     <MetricTile key={metric} station={station} metric={metric} />
                   ))}
