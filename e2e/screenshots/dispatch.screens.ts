@@ -35,8 +35,8 @@ test('dispatch', async ({ phone, captureScreen }) => {
   await phone.pressButton('Back');
   await phone.pressButton('Previous week');
   await phone.pressButton('Previous week');
-  await captureScreen('dispatch-empty');
+  await captureScreen('dispatch-no-plans');
   phone.setConnected(false);
   await phone.pressButton('Previous week');
-  await captureScreen('dispatch-offline');
+  await captureScreen('dispatch-not-cached');
 });

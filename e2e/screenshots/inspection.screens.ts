@@ -38,6 +38,9 @@ test('inspection, inspector', async ({ context, phone, server, captureScreen }) 
   await phone.pressButton('Show my position');
   await captureScreen('order-accepted');
   await phone.pressButton(/^You are at Orchard Turnout/);
+  await captureScreen('check-in-empty');
+  await choosePhoto(phone, Buffer.from('not an image'));
+  await captureScreen('check-in-error');
   const frame = renderFrame({ scene: 'headworks', position: { pan: 0, tilt: 0, zoom: 0.3 }, width: 1280 });
   await choosePhoto(phone, await frame.jpeg().toBuffer());
   await phone.getInput('Note (optional)').fill('Gate seal leaks on the left side.');
@@ -46,7 +49,7 @@ test('inspection, inspector', async ({ context, phone, server, captureScreen }) 
   await phone.pressButton('Save check-in');
   await expect(phone.getText(/waiting to send/)).toBeVisible();
   await expect(phone.getText(/^Checked in at/)).toBeHidden();
-  await captureScreen('order-offline');
+  await captureScreen('order-queued');
   await phone.pressButton('Back');
   await captureScreen('my-orders');
 

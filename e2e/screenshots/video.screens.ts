@@ -45,7 +45,7 @@ test('video', async ({ page, phone, server, captureScreen }) => {
   await phone.pressButton('Back');
   await phone.pressButton(/^Cottonwood Weir crest/);
   await expect(phone.getText('Camera offline')).toBeVisible();
-  await captureScreen('camera-offline');
+  await captureScreen('camera-unreachable');
   server.activeScenarios.delete('weirCameraOffline');
   await expect(phone.getText('Live')).toBeVisible();
   await phone.pressButton('Full screen');
