@@ -62,7 +62,7 @@ function LoadedOrder({ order, children }: PropsWithChildren<{ order: OrderDetail
         )
       }
     >
-      <ScrollBody>
+      <ScrollBody hasMap>
         {children}
         <RefusedUploadCard />
         {isActive && <LocationNotice />}
