@@ -40,6 +40,8 @@ for (const [name, screen] of Object.entries(screens)) {
     await phone.getButton(/Retry$/).evaluateAll((buttons) => buttons.forEach((button) => button.click()));
     await expect(errorText).toHaveCount(0);
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+    // Lets tiles and thumbnails load.
+    await page.waitForTimeout(1500);
     phone.setConnected(false);
     await expect(phone.getButton(/^Offline, data from/)).toBeVisible();
     await captureScreen(`${name}-offline`);

@@ -32,18 +32,15 @@ import { flattenPages, upsertById } from '@/utils/collections';
 import { useAcceptedOrders, useFieldWork } from './useFieldWork';
 
 /** A query whose data may come from the orders stored on the phone. */
-type OfflineQuery<Data> = Pick<
-  UseQueryResult<Data>,
-  'data' | 'dataUpdatedAt' | 'error' | 'isError' | 'refetch'
->;
+type OfflineQuery<Data> = Pick<UseQueryResult<Data>, 'data' | 'dataUpdatedAt' | 'error' | 'isError'>;
 
 function mergeStoredData<Data>(
   query: UseQueryResult<Data>,
   data: Data,
   storedAtMs: number,
 ): OfflineQuery<Data> {
-  const { error, isError, refetch, dataUpdatedAt } = query;
-  return { data, error, isError, refetch, dataUpdatedAt: Math.max(dataUpdatedAt, storedAtMs) };
+  const { error, isError, dataUpdatedAt } = query;
+  return { data, error, isError, dataUpdatedAt: Math.max(dataUpdatedAt, storedAtMs) };
 }
 
 /** Loads every assigned or accepted order that the user may see. */

@@ -9,18 +9,19 @@ import type { MapSite } from '@/webviews/map/protocol';
 import { type MarkerFilter, markerFilters } from './mapSites';
 
 interface MapToolbarProps {
-  sites: readonly MapSite[];
+  /** Undefined until stations and gates have loaded, so that no count is too low. */
+  sites: readonly MapSite[] | undefined;
   filter: MarkerFilter;
   onFilterChange: (filter: MarkerFilter) => void;
 }
 
 export function MapToolbar({ sites, filter, onFilterChange }: MapToolbarProps): ReactNode {
   const navigation = useAppNavigation();
-  const markers = sites.flatMap((site) => site.markers);
+  const markers = sites?.flatMap((site) => site.markers);
   const options = (['All', 'Gates', 'Alarm'] as const).map((value) => ({
     value,
     label: value,
-    count: value === 'All' ? undefined : markers.filter(markerFilters[value]).length,
+    count: value === 'All' ? undefined : markers?.filter(markerFilters[value]).length,
   }));
   return (
     <Row align="flex-start" justify="space-between" style={styles.toolbar}>

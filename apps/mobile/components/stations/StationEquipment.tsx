@@ -11,9 +11,11 @@ import { describeGatePosition } from '@/components/gates/gateStatus';
 import { GateIcon } from '@/components/ui/icons';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { QueryView } from '@/components/ui/QueryView';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { StationCameraRows } from '@/components/video/StationCameraRows';
 import { usePermission } from '@/contexts/SessionContext';
+import { useCameras } from '@/hooks/useCameras';
 import { useGates } from '@/hooks/useGates';
 import { useAppNavigation } from '@/navigation/types';
 
@@ -22,9 +24,10 @@ const RECENT_COMMAND_COUNT = 3;
 export function StationEquipment({ station }: { station: Station }): ReactNode {
   const navigation = useAppNavigation();
   const canAdminister = usePermission('system:administer');
-  const gates =
-    useGates((items) => items.filter(({ stationId }) => stationId === station.id).sort(compareByName)).data ??
-    [];
+  const gatesQuery = useGates((items) =>
+    items.filter(({ stationId }) => stationId === station.id).sort(compareByName),
+  );
+  const gates = gatesQuery.data ?? [];
   const [isAddingGate, setIsAddingGate] = useState(false);
 
   return (
@@ -61,6 +64,8 @@ export function StationEquipment({ station }: { station: Station }): ReactNode {
           }
         />
       </ListCard>
+      <QueryView query={gatesQuery} sectionName="Gates" />
+      <QueryView query={useCameras(station.id)} sectionName="Cameras" />
       {gates.map(
         (gate) =>
           gate.lastCommandId && (

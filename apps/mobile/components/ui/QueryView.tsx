@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
@@ -10,8 +10,9 @@ import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
 
 interface QueryViewProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => unknown };
-  skeletonHeights: readonly number[];
+  query: Pick<UseQueryResult<Data>, 'data' | 'error'>;
+  /** Omitted where the content may turn out to take no space. */
+  skeletonHeights?: readonly number[];
   /** Names content that is only a part of its screen, whose error is then a notice. */
   sectionName?: string;
   /** Omitted where the data is rendered elsewhere. */
@@ -25,11 +26,13 @@ export function QueryView<Data>({
   sectionName,
   children,
 }: QueryViewProps<Data>): ReactNode {
+  const queryClient = useQueryClient();
   const error = useLoadError(query);
   if (query.data !== undefined) return children?.(query.data);
-  if (!error) return <Skeleton heights={skeletonHeights} />;
+  if (!error) return skeletonHeights && <Skeleton heights={skeletonHeights} />;
 
-  const retryProps = { isLoading: !query.error, onPress: () => void query.refetch() };
+  // Whatever failed this query has probably failed the screen's other ones too.
+  const retryProps = { isLoading: !query.error, onPress: () => void queryClient.invalidateQueries() };
   if (sectionName) {
     return (
       <Notice

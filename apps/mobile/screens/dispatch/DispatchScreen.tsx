@@ -6,6 +6,7 @@ import {
   toIsoString,
   toLocalDate,
 } from '@headgate/domain';
+import { spacing } from '@headgate/theme';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -88,7 +89,7 @@ export function DispatchScreen({ route, navigation }: StackRouteProps<'Dispatch'
   }
 
   const header = (
-    <Column gap={6}>
+    <Column gap={6} style={plans.length === 0 && styles.spaced}>
       <OfflineBar query={plansQuery} />
       {gates.map((gate) => gate.schedulePaused && <PausedNotice key={gate.id} gate={gate} />)}
       {plansQuery.data && <QueryView query={gatesQuery} skeletonHeights={[300]} sectionName="Gates" />}
@@ -113,7 +114,7 @@ export function DispatchScreen({ route, navigation }: StackRouteProps<'Dispatch'
               label={(gateId && gates[0]?.name) ?? 'All gates'}
               onPress={() => setIsChoosingGate(true)}
             />
-            {canManagePlans && period.endMs > nowMs && (
+            {canManagePlans && !plansError && period.endMs > nowMs && (
               <Text variant="caption" style={styles.hint}>
                 Tap free time to plan
               </Text>
@@ -198,6 +199,7 @@ export function DispatchScreen({ route, navigation }: StackRouteProps<'Dispatch'
 const styles = StyleSheet.create({
   timeline: { gap: 0, paddingTop: 4, paddingBottom: 8 },
   hint: { flex: 1, minWidth: 64, textAlign: 'right' },
+  spaced: { paddingBottom: spacing.gap },
   loading: { opacity: 0.35, pointerEvents: 'none' },
   hidden: { display: 'none' },
 });

@@ -33,17 +33,14 @@ export function PlanDetailScreen({ route }: StackRouteProps<'PlanDetail'>): Reac
 
   return (
     <StackScreen
-      title={livePlan?.gateName ?? 'Plan'}
-      subtitle="Dispatch plan"
+      title={livePlan?.gateName ?? 'Dispatch plan'}
+      subtitle={livePlan && 'Dispatch plan'}
       actions={livePlan && <Badge {...planBadges[livePlan.status]} />}
       footer={canManagePlans && livePlan && gate && <PlanActions plan={livePlan} nowMs={nowMs} />}
     >
       <ScrollBody>
         <OfflineBar query={query} />
-        <QueryView
-          query={{ data: livePlan, error: query.error, refetch: query.refetch }}
-          skeletonHeights={[140, 62, 240]}
-        >
+        <QueryView query={{ data: livePlan, error: query.error }} skeletonHeights={[140, 62, 240]}>
           {(plan) => {
             const activity = buildPlanActivity(plan, gate?.schedulePaused ?? false, nowMs, timeZone);
             const deviation = activity.find(({ tone }) => tone === 'danger' || tone === 'warning');

@@ -114,7 +114,7 @@ export function MapScreen({ route, navigation: { setParams } }: TabRouteProps<'M
           style={styles.header}
           onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
         >
-          <MapToolbar sites={sites} filter={filter} onFilterChange={setFilter} />
+          <MapToolbar sites={stations && gates && sites} filter={filter} onFilterChange={setFilter} />
           <View style={styles.offlineBar}>
             <OfflineBar query={stationsQuery} />
           </View>
