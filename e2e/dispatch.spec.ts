@@ -130,6 +130,7 @@ test('saving needs a connection, and a save repeated after a lost response creat
   await page.route('**/dispatch-plans', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await phone.pressButton('Save plan');
   await expect(phone.getText('Needs connection')).toBeVisible();
+  await expect(phone.getText(/^The plan may still have been saved/)).toBeVisible();
   await phone.pressButton('Save plan');
   await expect(phone.getText('09:30 – 13:30')).toBeVisible();
   expect(await plans.list()).toHaveLength(1);

@@ -23,7 +23,7 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
     discardSheet: blockedAction && (
       <ConfirmSheet
         title="Discard your changes?"
-        message="What you entered has not been saved."
+        message="Anything that is not saved will be lost."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         isDestructive

@@ -11,12 +11,10 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { describeScheduleImpact } from '@/components/dispatch/planText';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { useDistrict } from '@/contexts/SessionContext';
 import { useLiveStatuses, useUpcomingPlans } from '@/hooks/usePlans';
 import { useSendCommand } from '@/hooks/useSendCommand';
-import { isOutcomeUnknown } from '@/services/requestError';
 import { describeGatePosition } from './gateStatus';
 import { OpeningInput, parseOpening } from './OpeningInput';
 
@@ -69,6 +67,7 @@ export function CommandSheet({ gate, intent: { action, targetPct }, onClose }: C
       isDisabled={!isValid || hasOtherPendingCommand}
       isLoading={isPending}
       error={error}
+      unknownOutcomeText="Nothing is queued. If the command did get through, the gate’s card will show it."
       onClose={onClose}
       onConfirm={() => mutate({ ...command, pauseSchedule: canPause && shouldPause }, { onSuccess: onClose })}
     >
@@ -93,11 +92,6 @@ export function CommandSheet({ gate, intent: { action, targetPct }, onClose }: C
             />
           )}
         </Notice>
-      )}
-      {isOutcomeUnknown(error) && (
-        <Text variant="caption">
-          Nothing is queued. If the command did get through, the gate’s card will show it.
-        </Text>
       )}
     </ConfirmSheet>
   );

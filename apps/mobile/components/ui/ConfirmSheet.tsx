@@ -14,6 +14,7 @@ interface ConfirmSheetProps extends Pick<SheetProps, 'title' | 'subtitle' | 'onC
   /** The sheet cannot be dismissed meanwhile: that would look like cancelling a request that is already sent. */
   isLoading?: boolean;
   error?: Error | null;
+  unknownOutcomeText?: string;
   onConfirm: () => void;
 }
 
@@ -25,6 +26,7 @@ export function ConfirmSheet({
   isDisabled,
   isLoading,
   error,
+  unknownOutcomeText,
   onConfirm,
   onClose,
   children,
@@ -32,7 +34,7 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactNode {
   const footer = (
     <Column gap={12}>
-      <ErrorNotice error={error} />
+      <ErrorNotice error={error} unknownOutcomeText={unknownOutcomeText} />
       <Row>
         <Button label={cancelLabel} variant="secondary" flex={1} disabled={isLoading} onPress={onClose} />
         <Button

@@ -1,7 +1,6 @@
 import {
   findConflictingPlans,
   getDayStartMs,
-  getPlanInterval,
   noteSchema,
   toEpochMs,
   toIsoString,
@@ -12,14 +11,14 @@ import { type ReactNode, useState } from 'react';
 import { GateField } from '@/components/dispatch/GateField';
 import { OverlapPreview } from '@/components/dispatch/OverlapPreview';
 import { createPlanDraft, type PlanDraft } from '@/components/dispatch/planDraft';
-import { describePlanMovements, formatInterval } from '@/components/dispatch/planText';
+import { PlanSaveError } from '@/components/dispatch/PlanSaveError';
+import { describePlanMovements } from '@/components/dispatch/planText';
 import { PlanTimeFields } from '@/components/dispatch/PlanTimeFields';
 import { OpeningInput, parseOpening } from '@/components/gates/OpeningInput';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Field } from '@/components/ui/Field';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Notice } from '@/components/ui/Notice';
@@ -34,7 +33,6 @@ import { useLiveStatuses, usePlans } from '@/hooks/usePlans';
 import { useSavePlan } from '@/hooks/useSavePlan';
 import type { StackRouteProps } from '@/navigation/types';
 import { REQUEST_TIMEOUT_MS } from '@/services/apiClient';
-import { getErrorBody } from '@/services/requestError';
 import { getServerTimeMs } from '@/services/serverClock';
 
 const titles = { create: 'New plan', copy: 'Copy of plan', edit: 'Edit plan' };
@@ -107,21 +105,9 @@ export function PlanFormScreen({ route: { params }, navigation }: StackRouteProp
     else savePlan();
   }
 
-  function renderSaveError(): ReactNode {
-    const { code, details } = getErrorBody(mutation.error) ?? {};
-    if (code === 'PLAN_OVERLAP') return null;
-    if (!details?.currentPlan || !basePlan) return <ErrorNotice error={mutation.error} />;
-    const storedText = `${basePlan.gateName}, ${basePlan.targetPct}%, ${formatInterval(getPlanInterval(basePlan), nowMs, timeZone)}${basePlan.endAction === 'close' ? ', then close' : ''}`;
-    const advice =
-      basePlan.status === 'planned' ? 'Save again to replace it.' : 'It can no longer be changed.';
-    return (
-      <Notice tone="warning" message={`${mutation.error?.message} It is now: ${storedText}. ${advice}`} />
-    );
-  }
-
   const footer = (
     <>
-      {renderSaveError()}
+      {mutation.error && <PlanSaveError error={mutation.error} storedPlan={basePlan} nowMs={nowMs} />}
       <Text
         variant={blocker ? 'caption' : 'notice'}
         color={blocker ? 'textMuted' : 'textSecondary'}
