@@ -244,3 +244,28 @@ test('Close pauses the next movement by default, and the skipped start can be se
   await phone.pressButton('Set to 60%');
   await expect(phone.getText('Gate is at 60%')).toBeVisible();
 });
+
+test('a gate that stops short shows on its plan and its card, and a manual command overrides the plan', async ({
+  phone,
+  district,
+  gate,
+  plans,
+}) => {
+  await plans.create('09:00', '11:00', { endAction: 'close' });
+  await gate.acknowledge((await gate.pollCommands(20))[0], 'idle', 40);
+  await openDispatch(phone, district.lead.user);
+  await phone.pressButton(/09:00 – 11:00.*Target not reached/);
+  await phone.pressButton('Control gate');
+  await expect(phone.getText('Off target')).toBeVisible();
+  await expect(phone.getText('40 %')).toBeVisible();
+
+  await phone.pressButton('Open');
+  await expect(
+    phone.getText('This overrides the running plan, which will still close the gate at 11:00.'),
+  ).toBeVisible();
+  await phone.pressButton('Open gate');
+  await phone.pressButton('Plan overridden: 60% until 11:00, then closes');
+  await expect(phone.getText(/^Overridden by hand: open \(.*Day Lead\)$/)).toBeVisible();
+  await expect(phone.getText('Running')).toBeVisible();
+  await expect(phone.getText('Gate will close')).toBeVisible();
+});

@@ -105,3 +105,18 @@ test('a silent controller is announced, a timeout is an unknown outcome, and a f
   await gate.reject((await gate.pollCommands(20))[0], 'local mode');
   await expect(phone.getText('Failed: close. The gate replied: local mode')).toBeVisible();
 });
+
+test('a command from a lead whose app has not learned of the demotion is not allowed', async ({
+  page,
+  phone,
+  district,
+  gate,
+}) => {
+  await page.route(/\/(stream|me)$/, () => {});
+  await openGateCard(phone, district.lead.user);
+  await district.admin.patch(`/users/${district.lead.user.id}`, { role: 'viewer' });
+  await phone.pressButton('Open');
+  await phone.pressButton('Open gate');
+  await expect(phone.getText('Not allowed')).toBeVisible();
+  expect(await gate.listCommands()).toEqual([]);
+});

@@ -130,3 +130,12 @@ test('nearby stations form a cluster with the worst status, and each stays reach
   await phone.pressButton(/^Upstream/);
   await expect(phone.getText('Last 24 hours')).toBeVisible();
 });
+
+test('a sensor that falls silent shows a dash, and zero stays a value', async ({ phone, district }) => {
+  const station = await district.addStation({ levelMax: 3 });
+  await station.sendReading({ at: getTestInstant('08:20'), flowM3s: 1, levelM: 3.5 });
+  await station.sendReading({ flowM3s: 0 });
+  await phone.signIn(district.lead.user);
+  await phone.pressButton(/^East Lateral Online 0\.00\sm³\/s –\sm/);
+  await expect(phone.getText('Sensor is silent')).toBeVisible();
+});
