@@ -10,6 +10,6 @@ module.exports = {
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   // Adds the dependencies that ship only ES modules to those that the preset transforms.
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@shopify/flash-list|gifted-charts-core|lucide-react-native|uuid|'),
+    pattern.replace('(?!(', '(?!(@formatjs|@shopify/flash-list|gifted-charts-core|lucide-react-native|uuid|'),
   ),
 };
