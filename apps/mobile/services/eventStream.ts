@@ -42,7 +42,8 @@ export function openEventStream(districtId: string, onGap: () => void): () => vo
     source = undefined;
     closedSource?.removeAllEventListeners();
     // Deferred: after dispatching an event the library may schedule a reconnect, which `close` must cancel.
-    setTimeout(() => closedSource?.close(), 0);
+    // A timer would not do, because Android runs none in the background.
+    queueMicrotask(() => closedSource?.close());
     isLiveStore.setValue(false);
   }
 
