@@ -1,6 +1,5 @@
 import './polyfills';
 import { registerRootComponent } from 'expo';
-import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { nativeAdapters } from './adapters/native';
@@ -15,7 +14,5 @@ setApiUrl(apiUrl);
 
 void preventAutoHideAsync();
 void registerNotificationTask(() => deliverInBackground(nativeAdapters));
-// Only full-screen video rotates.
-void lockAsync(OrientationLock.PORTRAIT_UP);
 
 registerRootComponent(() => createElement(App, { adapters: nativeAdapters }));
