@@ -15,8 +15,9 @@ const video = Object.assign(document.createElement('video'), {
   crossOrigin: 'anonymous',
   poster: EMPTY_POSTER,
 });
+// Safari may withhold `canplay` until `play` is called.
 // `play` rejects when the source closes first. Any other refusal shows as missing frames.
-video.addEventListener('canplay', () => void Promise.allSettled([video.play()]));
+video.addEventListener('loadedmetadata', () => void Promise.allSettled([video.play()]));
 document.getElementById('root')?.append(video);
 
 let reportedStatus: PlaybackStatus | undefined;
