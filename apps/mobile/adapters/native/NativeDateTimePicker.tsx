@@ -26,7 +26,7 @@ export function NativeDateTimePicker({ mode, value, label, onChange }: DateTimeP
   ) : (
     <SystemPicker
       {...pickerProps}
-      aria-label={label}
+      accessibilityLabel={label}
       display="compact"
       locale="en-GB"
       themeVariant={scheme}

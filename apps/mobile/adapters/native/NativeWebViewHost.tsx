@@ -13,7 +13,7 @@ export function NativeWebViewHost({ ref, html, baseUrl, label, onMessage }: WebV
     <WebView
       key={generation}
       ref={webViewRef}
-      aria-label={label}
+      accessibilityLabel={label}
       source={{ html, baseUrl }}
       originWhitelist={['*']}
       onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
