@@ -1,15 +1,28 @@
-const preset = require('jest-expo/jest-preset');
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+const ES_MODULE_PACKAGES = '@formatjs|@shopify/flash-list|gifted-charts-core|lucide-react-native|uuid';
+
+function createProject(platform, testNamePattern) {
+  // Unlike the default preset, a platform's preset does not supply Expo's Babel configuration.
+  const [transformerName, babelOptions] = transform[SOURCE_PATTERN];
+  const transformer = [transformerName, { ...babelOptions, caller: { ...babelOptions.caller, platform } }];
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch: [`<rootDir>/__tests__/${testNamePattern}.test.{ts,tsx}`],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/__tests__/support/nativeMocks.ts'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    transform: { [SOURCE_PATTERN]: transformer, '\\.mjs$': transformer },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
+    ),
+  };
+}
 
 module.exports = {
-  preset: 'jest-expo',
-  testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
   testTimeout: 60_000,
-  resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/__tests__/support/nativeMocks.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
-  // Adds the dependencies that ship only ES modules to those that the preset transforms.
-  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@formatjs|@shopify/flash-list|gifted-charts-core|lucide-react-native|uuid|'),
-  ),
+  // One per platform; on two cores, the default would run them one after the other.
+  maxWorkers: 2,
+  projects: [createProject('ios', '*'), createProject('android', '{app,*Adapters}')],
 };

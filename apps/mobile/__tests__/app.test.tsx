@@ -1,5 +1,8 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { readdirSync } from 'node:fs';
+import { basename } from 'node:path';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { timeoutManager } from '@tanstack/react-query';
 import {
   act,
@@ -11,12 +14,14 @@ import {
 } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { api } from '@/services/apiClient';
 import { DEMO_PASSWORD, demoAccounts } from '../../../dev/accounts';
 import { sendNodeRequest } from './support/httpAdapter';
 
 const mockPageMessages = [];
+const renderedComponentNames = new Set();
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-background-task', () => ({ registerTaskAsync: jest.fn() }));
@@ -33,6 +38,7 @@ jest.mock('expo-notifications', () => ({
   getDevicePushTokenAsync: () => Promise.reject(new Error('no push credentials')),
   addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
   getLastNotificationResponse: () => null,
+  setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   dismissNotificationAsync: jest.fn(async () => {}),
   dismissAllNotificationsAsync: jest.fn(),
@@ -51,6 +57,12 @@ jest.mock('expo-location', () => ({
 // A frozen tab is suspended indefinitely, and `act` can retry a suspended tree without end.
 jest.mock('react-freeze', () => ({ Freeze: ({ children }) => children }));
 jest.mock('react-native-sse');
+jest.mock('@react-native-community/datetimepicker', () =>
+  // On Android, importing the library requires its native modules.
+  process.env.EXPO_OS === 'android'
+    ? { DateTimePickerAndroid: { open: jest.fn() } }
+    : jest.requireActual('@react-native-community/datetimepicker'),
+);
 jest.mock('react-native-webview', () => ({
   WebView({ ref, ...props }) {
     const { createElement, useImperativeHandle } = jest.requireActual('react');
@@ -114,8 +126,18 @@ beforeEach(() => {
 
 afterEach(() => expect(consoleProblems).toEqual([]));
 
-const pressLabel = async (label) => fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
-const pressText = async (text) => fireEvent.press((await screen.findAllByText(text))[0]);
+function recordComponents() {
+  for (const { type } of screen.UNSAFE_root.findAll(() => true)) renderedComponentNames.add(type.name);
+}
+
+function pressElement(element) {
+  recordComponents();
+  fireEvent.press(element);
+  recordComponents();
+}
+
+const pressLabel = async (label) => pressElement((await screen.findAllByLabelText(label)).at(-1));
+const pressText = async (text) => pressElement((await screen.findAllByText(text))[0]);
 const postFromPage = (message) =>
   fireEvent(screen.UNSAFE_getByType('WebView'), 'message', {
     nativeEvent: { data: JSON.stringify(message) },
@@ -129,6 +151,15 @@ function layOutViews() {
     (view) => view.type === 'View' && view.props.onLayout && !isHiddenFromAccessibility(view),
   );
   act(() => views.forEach(({ props }) => props.onLayout({ nativeEvent: { layout } })));
+}
+
+async function pickTime(date) {
+  if (Platform.OS === 'ios') {
+    fireEvent(await screen.findByLabelText('Time'), 'valueChange', {}, date);
+    return;
+  }
+  DateTimePickerAndroid.open.mockImplementationOnce(({ onValueChange }) => onValueChange({}, date));
+  await pressLabel(/^Time:/);
 }
 
 /** Renders the component that the production entry point registers, with its native adapters. */
@@ -158,7 +189,7 @@ test('monitoring, dispatch and video screens', async () => {
   await expectText('Plan created');
   await pressLabel('Copy plan');
   await pressLabel(/^Start:/);
-  fireEvent(await screen.findByLabelText('Time'), 'valueChange', {}, new Date('2000-01-01T23:41:00Z'));
+  await pickTime(new Date('2000-01-01T23:41:00Z'));
   await pressLabel('Done');
   expect(await screen.findByLabelText(/^Start: .* 23:41$/)).toBeOnTheScreen();
   await pressLabel('Close form');
@@ -224,4 +255,12 @@ test('an administrator’s screens', async () => {
   await expectText('Threshold exceeded');
   await pressText('Change password');
   await expectText('New password');
+});
+
+test('the tests above render every screen', () => {
+  const screenNames = readdirSync(`${__dirname}/../screens`, { recursive: true })
+    .filter((path) => path.endsWith('Screen.tsx'))
+    .map((path) => basename(path, '.tsx'));
+  expect(screenNames).toContain('HomeScreen');
+  expect(screenNames.filter((name) => !renderedComponentNames.has(name))).toEqual([]);
 });
