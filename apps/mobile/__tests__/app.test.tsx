@@ -54,8 +54,6 @@ jest.mock('expo-location', () => ({
     return { remove: jest.fn() };
   },
 }));
-// A frozen tab is suspended indefinitely, and `act` can retry a suspended tree without end.
-jest.mock('react-freeze', () => ({ Freeze: ({ children }) => children }));
 jest.mock('react-native-sse');
 jest.mock('@react-native-community/datetimepicker', () =>
   // On Android, importing the library requires its native modules.
