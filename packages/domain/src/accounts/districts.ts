@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { nameSchema } from '../common';
+import { nameSchema, supportedYearCheck } from '../common';
 
 /**
  * Accepts `UTC` and `Area/Location` names only: PostgreSQL and `Intl` interpret
@@ -50,7 +50,8 @@ export type DistrictCreate = z.infer<typeof districtCreateSchema>;
 export const districtUpdateSchema = districtCreateSchema.partial().extend({
   feeRateEffectiveMonth: z
     .string()
-    .regex(/^(19[7-9]|2[01]\d)\d-(0[1-9]|1[0-2])$/, 'Choose a month')
+    .regex(/^\d{4}-(0[1-9]|1[0-2])$/, { error: 'Choose a month', abort: true })
+    .check(supportedYearCheck)
     .optional(),
 });
 export type DistrictUpdate = z.infer<typeof districtUpdateSchema>;

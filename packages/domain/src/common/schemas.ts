@@ -11,9 +11,14 @@ function isStorableText(text: string): boolean {
   return !text.includes('\0') && !/[\uD800-\uDFFF]/u.test(text);
 }
 
-function hasSupportedYear(isoText: string): boolean {
-  return isoText >= '1970' && isoText < '2200';
-}
+const MIN_YEAR = 1970;
+const MAX_YEAR = 2199;
+
+/** For ISO 8601 text, which starts with its year. */
+export const supportedYearCheck = z.refine<string>((text) => {
+  const year = Number(text.slice(0, 4));
+  return year >= MIN_YEAR && year <= MAX_YEAR;
+}, `Use a year from ${MIN_YEAR} to ${MAX_YEAR}`);
 
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
@@ -26,10 +31,8 @@ export function createTextSchema(maxLength: number): z.ZodString {
 export const idSchema = z.guid('Choose one from the list').toLowerCase();
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter a name');
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
-export const instantSchema = z.iso
-  .datetime({ offset: true })
-  .refine(hasSupportedYear, 'Use a year from 1970 to 2199');
-export const localDateSchema = z.iso.date().refine(hasSupportedYear, 'Use a year from 1970 to 2199');
+export const instantSchema = z.iso.datetime({ offset: true, abort: true }).check(supportedYearCheck);
+export const localDateSchema = z.iso.date({ abort: true }).check(supportedYearCheck);
 
 export function createRangeSchema(min: number, max: number): z.ZodNumber {
   const message = `Enter a number from ${min} to ${max}`;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { getDayDifference, idSchema, localDateSchema } from '../common';
+import { getDayDifference, idSchema, localDateSchema, supportedYearCheck } from '../common';
 import { metrics } from '../stations';
 
 export const MAX_STATISTICS_DAYS = 90;
@@ -53,7 +53,11 @@ export type Statistics = z.infer<typeof statisticsSchema>;
 export const usageQuerySchema = z.object({
   period: z
     .string()
-    .regex(/^(19[7-9]|2[01]\d)\d(-(0[1-9]|1[0-2]))?$/, 'Use a year such as 2027 or a month such as 2027-06'),
+    .regex(/^\d{4}(-(0[1-9]|1[0-2]))?$/, {
+      error: 'Use a year such as 2027 or a month such as 2027-06',
+      abort: true,
+    })
+    .check(supportedYearCheck),
   stationId: idSchema.optional(),
 });
 export type UsageQuery = z.infer<typeof usageQuerySchema>;
