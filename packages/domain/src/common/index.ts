@@ -2,5 +2,6 @@ export * from './calendar';
 export * from './errors';
 export * from './format';
 export * from './input';
+export * from './instants';
 export * from './pagination';
 export * from './schemas';

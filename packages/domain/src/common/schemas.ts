@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { toIsoString } from './calendar';
+import { parseInstant } from './instants';
 
 export const MAX_NAME_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 2000;
@@ -31,7 +33,20 @@ export function createTextSchema(maxLength: number): z.ZodString {
 export const idSchema = z.guid('Choose one from the list').toLowerCase();
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter a name');
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
-export const instantSchema = z.iso.datetime({ offset: true, abort: true }).check(supportedYearCheck);
+export const instantSchema = z
+  .string()
+  .overwrite((text) => {
+    const epochMs = parseInstant(text);
+    return Number.isNaN(epochMs) ? text : toIsoString(epochMs);
+  })
+  .check(
+    z.iso.datetime({
+      offset: true,
+      abort: true,
+      error: 'Use ISO 8601 with Z or an offset, such as 2027-07-13T09:00:00Z',
+    }),
+    supportedYearCheck,
+  );
 export const localDateSchema = z.iso.date({ abort: true }).check(supportedYearCheck);
 
 export function createRangeSchema(min: number, max: number): z.ZodNumber {

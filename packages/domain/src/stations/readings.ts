@@ -1,13 +1,11 @@
 import * as z from 'zod';
-import { idSchema, instantSchema, MINUTE_MS, pageQuerySchema } from '../common';
+import { idSchema, instantSchema, MINUTE_MS, pageQuerySchema, parseInstant } from '../common';
 import { type Metric, metricDefinitions } from './schemas';
 
 export const MAX_READINGS_PER_REQUEST = 5000;
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 /** The one logger code for "no value" that lies inside a plausible range. */
 const MISSING_VALUE_CODE = -999;
-/** The pattern of `instantSchema`, which is several times faster to test than the schema is to run. */
-const INSTANT_PATTERN = z.regexes.datetime({ offset: true });
 
 export const readingSchema = z.object({
   id: z.string(),
@@ -64,7 +62,7 @@ export interface Sample {
 function parseMetricValue(input: unknown, metric: Metric): number | null | undefined {
   if (input === undefined || input === null) return null;
   if (typeof input === 'string') {
-    if (/^(nan|[+-]?inf)$/i.test(input)) return null;
+    if (/^(nan|[+-]?inf)?$/i.test(input)) return null;
     return /^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/i.test(input)
       ? parseMetricValue(Number(input), metric)
       : undefined;
@@ -79,7 +77,7 @@ function parseMetricValue(input: unknown, metric: Metric): number | null | undef
 function parseReading(input: unknown, nowMs: number): Sample | RejectedReading['code'] {
   if (typeof input !== 'object' || input === null) return 'INVALID_READING';
   const fields: { at?: unknown; flowM3s?: unknown; levelM?: unknown } = input;
-  const atMs = typeof fields.at === 'string' && INSTANT_PATTERN.test(fields.at) ? Date.parse(fields.at) : NaN;
+  const atMs = typeof fields.at === 'string' ? parseInstant(fields.at) : NaN;
   const flowM3s = parseMetricValue(fields.flowM3s, 'flow');
   const levelM = parseMetricValue(fields.levelM, 'level');
   if (!(atMs >= 0) || flowM3s === undefined || levelM === undefined) return 'INVALID_READING';

@@ -23,6 +23,27 @@ test('logger codes are missing values, and the other value is kept', async ({ di
   );
 });
 
+test('the range limits are values, and an empty string or a value beyond them is missing', async ({
+  district,
+  station,
+}) => {
+  const readings = [
+    { at: '2027-07-13T10:00:00+0200', flowM3s: 5000, levelM: 6000.1 },
+    { at: '2027-07-13 08:01:00+00:00', flowM3s: -5000, levelM: -500.1 },
+    { at: '2027-07-13T08:02Z', flowM3s: 5000.1, levelM: 6000 },
+    { at: '2027-07-13T08:03Z', flowM3s: -5000.1, levelM: -500 },
+    { at: '2027-07-13T08:04Z', flowM3s: '1.5', levelM: '' },
+  ];
+  await station.device.post('/device/readings', { readings });
+  expect(await listReadings(district, station)).toMatchObject([
+    { at: getTestInstant('08:00'), flowM3s: 5000, levelM: null },
+    { at: getTestInstant('08:01'), flowM3s: -5000, levelM: null },
+    { at: getTestInstant('08:02'), flowM3s: null, levelM: 6000 },
+    { flowM3s: null, levelM: -500 },
+    { flowM3s: 1.5, levelM: null },
+  ]);
+});
+
 test('a rejected reading does not fail its batch', async ({ station }) => {
   const readings = [
     { at: getTestInstant('09:05:00'), levelM: 1 },
