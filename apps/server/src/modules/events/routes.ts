@@ -7,12 +7,12 @@ import {
 } from '@headgate/domain';
 import type { ServerModule } from '../../context';
 import { districtParamsSchema, districtResourceParamsSchema } from '../../plugins/authorization';
-import { delayedConditionJob } from './conditions';
+import { delayedConditionJob, heartbeatJob } from './conditions';
 import { countOutstandingEvents, listEventsByIds } from './repository';
 import { acknowledgeEvent, acknowledgeEvents, getEvent, listEvents } from './service';
 
 export const eventsModule: ServerModule = {
-  jobs: [delayedConditionJob],
+  jobs: [heartbeatJob, delayedConditionJob],
   streamLoaders: {
     event: async ({ db }, ids) =>
       (await listEventsByIds(db, ids)).map((row) => ({ data: eventSchema.parse(row) })),

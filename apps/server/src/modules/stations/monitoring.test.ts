@@ -126,3 +126,36 @@ test('after downtime, only the station that stays silent for 15 minutes gets an 
   await server.advanceTo(getTestInstant('09:55'));
   expect(await district.listEvents()).toMatchObject([{ type: 'offline', stationId: stations[0].id }]);
 });
+
+test.for([
+  [['09:33:00'], '09:33:00'],
+  [['09:33:01'], '09:48:01'],
+  [['09:40', '10:00'], '10:15'],
+])(
+  'downtime from 09:28 with restarts at %j delays the offline event to %s',
+  async ([restartTimes, expectedTime], { server, district, station }) => {
+    await station.sendReading({ levelM: 1 });
+    await server.advanceTo(getTestInstant('09:28'));
+    for (const time of restartTimes) {
+      await server.restartAt(getTestInstant(time));
+      await server.runJobs();
+    }
+    await server.advanceTo(getTestInstant('10:20'));
+    expect(await district.listEvents()).toMatchObject([{ at: getTestInstant(expectedTime) }]);
+  },
+);
+
+test('after downtime, neither an edit nor a logger that sends each metric separately raises an event', async ({
+  server,
+  district,
+  station,
+}) => {
+  await station.sendReading({ levelM: 1, flowM3s: 1 });
+  await server.runJobs();
+  await server.restartAt(getTestInstant('09:40'));
+  await district.admin.patch(station.path, { name: 'Renamed' });
+  await station.sendReading({ levelM: 1 });
+  await station.sendReading({ flowM3s: 1 });
+  await server.advanceTo(getTestInstant('10:00'));
+  expect(await district.listEvents()).toEqual([]);
+});

@@ -5,11 +5,9 @@ import {
   type Instant,
   type Metric,
   metricDefinitions,
-  MINUTE_MS,
   SECOND_MS,
   type StationEvaluation,
   type StationMeasurements,
-  toEpochMs,
   toIsoString,
   toLocalDate,
   toLocalDateTime,
@@ -20,9 +18,6 @@ import { getDistrictRow } from '../districts/repository';
 import { type Condition, syncConditions } from '../events/conditions';
 import * as repository from './repository';
 
-const MIN_DOWNTIME_MS = 5 * MINUTE_MS;
-/** Time that loggers get to reconnect after server downtime before their silence is an event. */
-const RECONNECT_GRACE_MS = 15 * MINUTE_MS;
 const EVALUATION_BATCH_SIZE = 100;
 
 type MonitoringState = Pick<repository.StationRow, 'conditionKeys' | 'nextEvaluationAt'>;
@@ -77,7 +72,6 @@ export async function monitorStation(
   tx: Transaction,
   station: MonitoredStation,
   nowMs: number,
-  silenceNotBeforeMs?: number,
 ): Promise<MonitoringState> {
   const evaluation = evaluateStation(station, nowMs);
   // The keys do not depend on the time zone, which is loaded only if they changed.
@@ -88,8 +82,6 @@ export async function monitorStation(
     const { timeZone } = await getDistrictRow(tx, station.districtId);
     const activeConditions = listConditions(station, evaluation, (instant) =>
       formatSilenceStart(instant, nowMs, timeZone),
-    ).map((condition) =>
-      condition.type === 'offline' ? { ...condition, notBeforeMs: silenceNotBeforeMs } : condition,
     );
     // Unlike a new value, a new status must reach other instances even if this one stops after the commit.
     tx.publishChange({ topic: 'station', districtId: station.districtId, ids: [station.id] });
@@ -110,22 +102,14 @@ export async function monitorStation(
 export const stationSilenceJob: Job = {
   name: 'stationSilence',
   intervalMs: SECOND_MS,
-  async run({ db, runTransaction, clock }) {
-    const resumedAt = await repository.recordHeartbeat(db, clock.now(), MIN_DOWNTIME_MS);
+  async run({ runTransaction, clock }) {
     let stationCount: number;
     do {
       stationCount = await runTransaction(async (tx) => {
         const nowMs = clock.now();
         const dueStations = await repository.claimStationsDueForEvaluation(tx, nowMs, EVALUATION_BATCH_SIZE);
         for (const station of dueStations) {
-          const isInGrace =
-            resumedAt !== null && toEpochMs(station.lastContactAt ?? 0) < toEpochMs(resumedAt);
-          const notBeforeMs = isInGrace ? toEpochMs(resumedAt) + RECONNECT_GRACE_MS : undefined;
-          await repository.updateStationRow(
-            tx,
-            station.id,
-            await monitorStation(tx, station, nowMs, notBeforeMs),
-          );
+          await repository.updateStationRow(tx, station.id, await monitorStation(tx, station, nowMs));
           tx.publishChange({ topic: 'station', districtId: station.districtId, ids: [station.id] });
         }
         return dueStations.length;

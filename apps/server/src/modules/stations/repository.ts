@@ -1,8 +1,8 @@
 import { type Station, toIsoString } from '@headgate/domain';
-import { and, eq, isNull, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNull, lte, type SQL } from 'drizzle-orm';
 import { type Database, getSingleRow, type Transaction } from '../../db/client';
 import { instantTypes } from '../../db/columns';
-import { deviceKeys, serverUptime, stations } from '../../db/schema/stations';
+import { deviceKeys, stations } from '../../db/schema/stations';
 import { requireFound } from '../../errors';
 import type { DistrictResourceKey } from '../../plugins/authorization';
 
@@ -94,26 +94,4 @@ export async function upsertDeviceKey(tx: Transaction, stationId: string, keyHas
 
 export async function deleteDeviceKey(tx: Transaction, stationId: string): Promise<void> {
   await tx.delete(deviceKeys).where(eq(deviceKeys.stationId, stationId));
-}
-
-/** Records that an instance is running, and returns the end of the last gap longer than `minDowntimeMs`. */
-export async function recordHeartbeat(
-  db: Database,
-  nowMs: number,
-  minDowntimeMs: number,
-): Promise<string | null> {
-  const heartbeatAt = toIsoString(nowMs);
-  const wasDown = sql`${serverUptime.heartbeatAt} < ${toIsoString(nowMs - minDowntimeMs)}`;
-  const rows = await db
-    .insert(serverUptime)
-    .values({ heartbeatAt })
-    .onConflictDoUpdate({
-      target: serverUptime.isSingleton,
-      set: {
-        heartbeatAt,
-        resumedAt: sql`CASE WHEN ${wasDown} THEN excluded.heartbeat_at ELSE ${serverUptime.resumedAt} END`,
-      },
-    })
-    .returning();
-  return getSingleRow(rows).resumedAt;
 }
