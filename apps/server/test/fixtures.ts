@@ -1,4 +1,4 @@
-import { test as baseTest } from 'vitest';
+import { test as baseTest, expect } from 'vitest';
 import { createTestDatabase } from './database';
 import { startTestServer } from './testServer';
 
@@ -29,4 +29,15 @@ export const test = baseTest.extend({
 /** Returns the pattern of an error response, for `toMatchObject`. */
 export function matchError(status, code, details?) {
   return { status, body: { code, ...(details && { details }) } };
+}
+
+/** Resolves when one of the server's transactions is waiting for a lock. */
+export async function waitUntilBlocked(server) {
+  await expect
+    .poll(() =>
+      server.query(
+        "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+      ),
+    )
+    .toHaveLength(1);
 }

@@ -1,6 +1,8 @@
 import { expect } from 'vitest';
-import { test as baseTest, getTestInstant } from '../../../test/fixtures';
+import { test as baseTest, getTestInstant, waitUntilBlocked } from '../../../test/fixtures';
 import { cameraFixtures, respondUnavailable, withholdResponse } from '../../../test/testCamera';
+import { lockCamera } from './repository';
+import { updateLockedCamera } from './service';
 
 const test = baseTest.extend(cameraFixtures);
 
@@ -96,4 +98,21 @@ test('a stream that hangs times out and does not delay other probes', async ({
   expect((await camera.load()).online).toBe(true);
   await jobRun;
   expect((await camera.load()).online).toBe(false);
+});
+
+test('recording a probe does not deadlock with the deletion of its station', async ({
+  server,
+  district,
+  gate,
+  addCamera,
+}) => {
+  const camera = await addCamera({ stationId: gate.stationId });
+  let deletion;
+  await server.context.runTransaction(async (tx) => {
+    const row = await lockCamera(tx, camera);
+    deletion = district.admin.request('DELETE', gate.station.path);
+    await waitUntilBlocked(server);
+    await updateLockedCamera(tx, row, { probeFailureCount: 1 }, server.clock.now());
+  });
+  expect((await deletion).status).toBe(204);
 });

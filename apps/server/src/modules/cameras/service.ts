@@ -99,17 +99,8 @@ export function archiveCamera(
   );
 }
 
-export async function archiveStationCameras(
-  tx: Transaction,
-  stationId: string,
-  nowMs: number,
-): Promise<void> {
-  for (const camera of await repository.lockStationCameras(tx, stationId))
-    await archiveLockedCamera(tx, camera, nowMs);
-}
-
 /** Snapshots and events keep referring to the archived row. */
-async function archiveLockedCamera(
+export async function archiveLockedCamera(
   tx: Transaction,
   camera: repository.CameraRow,
   nowMs: number,

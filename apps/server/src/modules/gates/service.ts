@@ -99,12 +99,11 @@ export function archiveGate(
   return runTransaction(async (tx) => archiveLockedGate(tx, await repository.lockGate(tx, key), clock.now()));
 }
 
-export async function archiveStationGates(tx: Transaction, stationId: string, nowMs: number): Promise<void> {
-  for (const gate of await repository.lockStationGates(tx, stationId))
-    await archiveLockedGate(tx, gate, nowMs);
-}
-
-async function archiveLockedGate(tx: Transaction, gate: repository.GateRow, nowMs: number): Promise<void> {
+export async function archiveLockedGate(
+  tx: Transaction,
+  gate: repository.GateRow,
+  nowMs: number,
+): Promise<void> {
   await detachController(tx, gate, { archivedAt: toIsoString(nowMs) }, nowMs);
   tx.publishChange({ topic: 'deletion', districtId: gate.districtId, ids: [gate.id] });
 }

@@ -9,9 +9,11 @@ import type { ServerContext } from '../../context';
 import type { Transaction } from '../../db/client';
 import type { DistrictResourceKey } from '../../plugins/authorization';
 import { generateToken, hashToken } from '../auth/secrets';
-import { archiveStationCameras } from '../cameras/service';
+import { lockStationCameras } from '../cameras/repository';
+import { archiveLockedCamera } from '../cameras/service';
 import { syncConditions } from '../events/conditions';
-import { archiveStationGates } from '../gates/service';
+import { lockStationGates } from '../gates/repository';
+import { archiveLockedGate } from '../gates/service';
 import { assertNoOpenWorkOrder } from '../workOrders/service';
 import { monitorStation } from './monitoring';
 import * as repository from './repository';
@@ -79,10 +81,13 @@ export function archiveStation(
 ): Promise<void> {
   return runTransaction(async (tx) => {
     const { id, districtId } = await repository.lockStation(tx, key);
+    // Archiving a gate or camera locks the station's conditions, which come last in the lock order.
+    const gates = await lockStationGates(tx, id);
+    const cameras = await lockStationCameras(tx, id);
     const nowMs = clock.now();
     await assertNoOpenWorkOrder(tx, id);
-    await archiveStationGates(tx, id, nowMs);
-    await archiveStationCameras(tx, id, nowMs);
+    for (const gate of gates) await archiveLockedGate(tx, gate, nowMs);
+    for (const camera of cameras) await archiveLockedCamera(tx, camera, nowMs);
     await syncConditions(tx, { districtId, stationId: id }, [], nowMs);
     await repository.deleteDeviceKey(tx, id);
     await repository.updateStationRow(tx, id, { archivedAt: toIsoString(nowMs), nextEvaluationAt: null });

@@ -2,7 +2,7 @@ import { MINUTE_MS, toIsoString } from '@headgate/domain';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { createApiClient } from '../../../test/apiClient';
-import { test } from '../../../test/fixtures';
+import { test, waitUntilBlocked } from '../../../test/fixtures';
 import { createReadings, sendReadings } from '../../../test/readingFixtures';
 import { createAppendState } from '../readings/ingest';
 import { ingestReadings } from '../readings/service';
@@ -124,13 +124,7 @@ test('a reading that waited for its station during a time zone change uses the n
   await server.context.runTransaction(async (tx) => {
     await tx.$client.query('SELECT FROM stations FOR NO KEY UPDATE');
     request = sendReadings(station, '2027-07-10T18:00Z', '2027-07-10T19:00Z', { flowM3s: 1 });
-    await expect
-      .poll(() =>
-        server.query(
-          "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-        ),
-      )
-      .toHaveLength(1);
+    await waitUntilBlocked(server);
     await tx.$client.query("UPDATE districts SET time_zone = 'Asia/Kolkata'");
   });
   await request;
