@@ -54,7 +54,12 @@ test('10 failed sign-ins block the account and address for 15 minutes, also when
   expect((await requestLogin(server, lead.user.email)).status).toBe(200);
 });
 
-test('a token lasts 30 days from its last use', async ({ server, lead }) => {
+test('a token lasts 30 days from its last use, and its stream ends with it', async ({
+  server,
+  district,
+  lead,
+}) => {
+  const stream = await lead.openStream(`${district.path}/stream`);
   for (const [dayCount, expectedStatus] of [
     [29, 200],
     [29, 200],
@@ -63,6 +68,8 @@ test('a token lasts 30 days from its last use', async ({ server, lead }) => {
     server.clock.setTime(server.clock.now() + dayCount * DAY_MS);
     expect((await lead.request('GET', '/me')).status).toBe(expectedStatus);
   }
+  await server.runJobs();
+  await expect.poll(() => stream.isClosed).toBe(true);
 });
 
 test('logout revokes that token only and closes its stream', async ({ server, district, lead }) => {

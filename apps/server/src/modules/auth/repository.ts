@@ -1,5 +1,5 @@
 import { toIsoString } from '@headgate/domain';
-import { and, eq, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, lte, ne, type SQL, sql } from 'drizzle-orm';
 import type { Actor } from '../../context';
 import { type Database, getSingleRow, type Transaction } from '../../db/client';
 import { loginAttempts, sessions } from '../../db/schema/accounts';
@@ -36,28 +36,30 @@ export async function touchSession(db: Database, sessionId: string, nowMs: numbe
     .where(eq(sessions.id, sessionId));
 }
 
-export async function revokeSession(tx: Transaction, sessionId: string): Promise<void> {
-  await tx.delete(sessions).where(eq(sessions.id, sessionId));
-  tx.publishChange({ topic: 'revocation', ids: [sessionId] });
+/** The only way in which sessions are deleted, so that no stream outlives its session. */
+async function revokeSessions(tx: Transaction, condition: SQL | undefined): Promise<void> {
+  const rows = await tx.delete(sessions).where(condition).returning({ id: sessions.id });
+  tx.publishChange({ topic: 'revocation', ids: rows.map(({ id }) => id) });
+}
+
+export function revokeSession(tx: Transaction, sessionId: string): Promise<void> {
+  return revokeSessions(tx, eq(sessions.id, sessionId));
 }
 
 /** Revokes every session of `userId` except `retainedSessionId`. */
-export async function revokeUserSessions(
+export function revokeUserSessions(
   tx: Transaction,
   userId: string,
   retainedSessionId?: string,
 ): Promise<void> {
-  const rows = await tx
-    .delete(sessions)
-    .where(
-      and(eq(sessions.userId, userId), retainedSessionId ? ne(sessions.id, retainedSessionId) : undefined),
-    )
-    .returning({ id: sessions.id });
-  tx.publishChange({ topic: 'revocation', ids: rows.map(({ id }) => id) });
+  return revokeSessions(
+    tx,
+    and(eq(sessions.userId, userId), retainedSessionId ? ne(sessions.id, retainedSessionId) : undefined),
+  );
 }
 
-export async function deleteSessionsUnusedSince(db: Database, cutoffMs: number): Promise<void> {
-  await db.delete(sessions).where(lte(sessions.lastUsedAt, toIsoString(cutoffMs)));
+export function revokeSessionsUnusedSince(tx: Transaction, cutoffMs: number): Promise<void> {
+  return revokeSessions(tx, lte(sessions.lastUsedAt, toIsoString(cutoffMs)));
 }
 
 /** Counts an attempt and returns the total of the current window. */

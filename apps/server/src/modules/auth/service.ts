@@ -103,8 +103,8 @@ export async function authenticateDevice({ db }: ServerContext, deviceKey: strin
 export const credentialCleanupJob: Job = {
   name: 'credentialCleanup',
   intervalMs: HOUR_MS,
-  async run({ db, clock }) {
-    await repository.deleteSessionsUnusedSince(db, clock.now() - SESSION_LIFETIME_MS);
+  async run({ db, runTransaction, clock }) {
+    await runTransaction((tx) => repository.revokeSessionsUnusedSince(tx, clock.now() - SESSION_LIFETIME_MS));
     await repository.deleteLoginAttemptsBefore(db, clock.now() - LOGIN_WINDOW_MS);
   },
 };
