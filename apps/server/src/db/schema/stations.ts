@@ -14,6 +14,8 @@ export const stations = pgTable(
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     kind: text().$type<StationKind>().notNull(),
+    /** Time at which `kind` changed to `level`; null while the station measures flow, or if it never did. */
+    meteringEndedAt: instant(),
     levelMax: doublePrecision(),
     flowMax: doublePrecision(),
     billable: boolean().notNull().default(true),

@@ -1,0 +1,1 @@
+ALTER TABLE "stations" ADD COLUMN "metering_ended_at" timestamp with time zone;
