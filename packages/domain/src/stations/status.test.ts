@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MINUTE_MS } from '../common';
-import { evaluateStation } from './status';
+import { evaluateStation, sumDeliveredFlow } from './status';
 
 const timeArbitrary = fc.nat(90).map((minutes) => minutes * MINUTE_MS);
 const stationArbitrary = fc.record({
@@ -40,4 +40,14 @@ test('the evaluation changes exactly at nextChangeMs', () => {
     }),
     { seed: 3, numRuns: 2000 },
   );
+});
+
+test('the total flow leaves out stations that are offline, not billable or level-only', () => {
+  const station = { kind: 'combined', billable: true, status: 'online', flowM3s: 2 };
+  const excludedStations = [{ status: 'offline' }, { billable: false }, { kind: 'level' }].map((values) => ({
+    ...station,
+    ...values,
+  }));
+  expect(sumDeliveredFlow(excludedStations)).toBeNull();
+  expect(sumDeliveredFlow([...excludedStations, station, { ...station, status: 'alarm' }])).toBe(4);
 });

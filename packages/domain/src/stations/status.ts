@@ -83,11 +83,13 @@ export function getExcess(station: Station, metric: Metric): number | null {
   return station.status === 'alarm' && excess > 0 ? excess : null;
 }
 
-/** Sums billable stations that are reporting; null if none of them has a flow. */
+/** Sums the billable flow meters that are reporting; null if none of them has a flow. */
 export function sumDeliveredFlow(stations: readonly Station[]): number | null {
   return stations.reduce<number | null>(
-    (total, { billable, status, flowM3s }) =>
-      billable && status !== 'offline' && flowM3s !== null ? (total ?? 0) + flowM3s : total,
+    (total, { kind, billable, status, flowM3s }) =>
+      kind !== 'level' && billable && status !== 'offline' && flowM3s !== null
+        ? (total ?? 0) + flowM3s
+        : total,
     null,
   );
 }

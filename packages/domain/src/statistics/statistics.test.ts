@@ -21,7 +21,8 @@ function createReport(period, litresByStation) {
     name: `Turnout ${index}`,
     billable: true,
     flowInterval: null,
-    archivedMs: null,
+    archived: false,
+    meteringEndedAt: null,
     totals: new Map(
       litres.map((volumeLitres, bucketIndex) => [
         listBucketPeriods(period)[bucketIndex],

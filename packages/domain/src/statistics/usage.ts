@@ -5,10 +5,11 @@ import {
   doIntervalsOverlap,
   getDateRangeInterval,
   type Interval,
+  toEpochMs,
   toLocalDate,
 } from '../common';
 import { MAX_READING_AGE_MS } from '../stations';
-import { getPeriodDates, isYearPeriod, listBucketPeriods } from './periods';
+import { createDayLocator, getPeriodDates, isYearPeriod, listBucketPeriods } from './periods';
 import type { MeteredVolume, Usage, UsageQuery } from './schemas';
 
 /** The sum of a station's usage days in one bucket. Whole litres add up exactly. */
@@ -22,9 +23,11 @@ export interface MeteredStation {
   stationId: string;
   name: string;
   billable: boolean;
+  archived: boolean;
   /** From the first flow reading to the last; null if there is none. */
   flowInterval: Interval | null;
-  archivedMs: number | null;
+  /** Time at which the station became level-only or was archived. Its usage ends with that day. */
+  meteringEndedAt: string | null;
   /** By bucket period; omits buckets without a flow reading. */
   totals: ReadonlyMap<string, BucketTotal>;
 }
@@ -45,12 +48,17 @@ function getPeriodInterval(period: string, timeZone: string): Interval {
   return getDateRangeInterval(from, to, timeZone);
 }
 
-/** Returns the time that readings should cover, including an open gap up to `nowMs` or the station's archival. */
-function getExpectedInterval({ flowInterval, archivedMs }: MeteredStation, nowMs: number): Interval | null {
-  const endMs = archivedMs ?? nowMs;
-  return flowInterval && endMs - flowInterval.endMs > MAX_READING_AGE_MS
-    ? { startMs: flowInterval.startMs, endMs }
-    : flowInterval;
+/** Returns the time that readings should cover, including an open gap up to `nowMs` or the end of metering. */
+function getExpectedInterval(
+  { flowInterval, meteringEndedAt }: MeteredStation,
+  timeZone: string,
+  nowMs: number,
+): Interval | null {
+  if (!flowInterval) return null;
+  const endMs = toEpochMs(meteringEndedAt ?? nowMs);
+  if (endMs - flowInterval.endMs > MAX_READING_AGE_MS) return { ...flowInterval, endMs };
+  if (!meteringEndedAt) return flowInterval;
+  return { ...flowInterval, endMs: Math.min(flowInterval.endMs, createDayLocator(timeZone)(endMs).endMs) };
 }
 
 function measureBucket(
@@ -96,8 +104,8 @@ export function createUsageReport(
   }));
 
   const rows = meteredStations.flatMap((station) => {
-    const expected = getExpectedInterval(station, nowMs);
-    if (station.archivedMs !== null && !(expected && doIntervalsOverlap(expected, periodInterval))) return [];
+    const expected = getExpectedInterval(station, timeZone, nowMs);
+    if (station.meteringEndedAt && !(expected && doIntervalsOverlap(expected, periodInterval))) return [];
     const measurements = buckets.map((bucket) =>
       measureBucket(bucket, expected, station.totals.get(bucket.period)),
     );
@@ -116,7 +124,7 @@ export function createUsageReport(
     ...sumPeriod([row]),
     stationId: row.stationId,
     name: row.name,
-    archived: row.archivedMs !== null,
+    archived: row.archived,
     fee: row.billable ? sumFees(listMonthFees([row])).toFixed(2) : null,
   }));
   const billableRows = rows.filter(({ billable }) => billable);

@@ -64,10 +64,14 @@ export function updateStation(
   input: StationUpdate,
 ): Promise<Station> {
   return runTransaction(async (tx) => {
-    const station = { ...(await repository.lockStation(tx, key)), ...input };
+    const previous = await repository.lockStation(tx, key);
+    const station = { ...previous, ...input };
     const nowMs = clock.now();
     await repository.updateStationRow(tx, key.id, {
       ...input,
+      ...(station.kind !== previous.kind && {
+        meteringEndedAt: station.kind === 'level' ? toIsoString(nowMs) : null,
+      }),
       ...(await monitorStation(tx, station, nowMs)),
     });
     return publishStation(tx, key, nowMs);

@@ -1,13 +1,13 @@
 import { type BucketTotal, getPeriodDates, isYearPeriod } from '@headgate/domain';
-import { and, between, eq, sql } from 'drizzle-orm';
+import { and, between, eq, lte, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client';
 import { stations } from '../../db/schema/stations';
 import { usageDays } from '../../db/schema/statistics';
 import type { StationRow } from '../stations/repository';
 
-export type UsageStationRow = Pick<
+type UsageStationRow = Pick<
   StationRow,
-  'id' | 'name' | 'kind' | 'billable' | 'flowAt' | 'archivedAt'
+  'id' | 'name' | 'kind' | 'billable' | 'flowAt' | 'meteringEndedAt' | 'archivedAt'
 > & {
   firstFlowAt: string | null;
 };
@@ -25,19 +25,29 @@ export function listUsageStations(
     .orderBy(usageDays.date)
     .limit(1)
     .as('first_day');
-  const { id, name, kind, billable, flowAt, archivedAt } = stations;
+  const { id, name, kind, billable, flowAt, meteringEndedAt, archivedAt } = stations;
   return db
-    .select({ id, name, kind, billable, flowAt, archivedAt, firstFlowAt: firstDay.firstFlowAt })
+    .select({
+      id,
+      name,
+      kind,
+      billable,
+      flowAt,
+      meteringEndedAt,
+      archivedAt,
+      firstFlowAt: firstDay.firstFlowAt,
+    })
     .from(stations)
     .leftJoinLateral(firstDay, sql`true`)
     .where(and(eq(stations.districtId, districtId), stationId ? eq(id, stationId) : undefined));
 }
 
-/** Sums each station's usage days by month if `period` is a year, and otherwise by date. */
+/** Sums each station's usage days, up to `lastDate`, by month if `period` is a year, and otherwise by date. */
 export function listBucketTotals(
   db: Database,
   stationIds: readonly string[],
   period: string,
+  lastDate?: string,
 ): Promise<(BucketTotal & { stationId: string; period: string })[]> {
   const { from, to } = getPeriodDates(period);
   const bucketNumber = sql`date_part(${sql.raw(isYearPeriod(period) ? "'month'" : "'day'")}, ${usageDays.date})`;
@@ -51,7 +61,11 @@ export function listBucketTotals(
     })
     .from(usageDays)
     .where(
-      and(sql`${usageDays.stationId} = ANY(${sql.param(stationIds)})`, between(usageDays.date, from, to)),
+      and(
+        sql`${usageDays.stationId} = ANY(${sql.param(stationIds)})`,
+        between(usageDays.date, from, to),
+        lastDate ? lte(usageDays.date, lastDate) : undefined,
+      ),
     )
     .groupBy(usageDays.stationId, bucketNumber);
 }

@@ -3,6 +3,7 @@ import {
   createUsageReport,
   type MeteredStation,
   toEpochMs,
+  toLocalDate,
   type Usage,
   type UsageQuery,
 } from '@headgate/domain';
@@ -21,20 +22,29 @@ export async function getUsage(
   // Stations are read before their totals: a reading that arrives in between then cannot look like a gap.
   const stationRows = await repository.listUsageStations(db, districtId, query.stationId);
   if (query.stationId) requireFound(stationRows[0], 'station', query.stationId);
-  const flowStationRows = stationRows.filter(({ kind }) => kind !== 'level');
+  const meteredRows = stationRows
+    .filter(({ kind, meteringEndedAt }) => kind !== 'level' || meteringEndedAt)
+    .map((row) => ({
+      ...row,
+      lastDate: row.meteringEndedAt ? toLocalDate(row.meteringEndedAt, district.timeZone) : undefined,
+    }));
 
-  const totalsByStation = new Map(flowStationRows.map(({ id }) => [id, new Map<string, BucketTotal>()]));
-  for (const total of await repository.listBucketTotals(db, [...totalsByStation.keys()], query.period))
-    totalsByStation.get(total.stationId)?.set(total.period, total);
+  const totalsByStation = new Map(meteredRows.map(({ id }) => [id, new Map<string, BucketTotal>()]));
+  for (const lastDate of new Set(meteredRows.map((row) => row.lastDate))) {
+    const stationIds = meteredRows.filter((row) => row.lastDate === lastDate).map(({ id }) => id);
+    for (const total of await repository.listBucketTotals(db, stationIds, query.period, lastDate))
+      totalsByStation.get(total.stationId)?.set(total.period, total);
+  }
 
-  const stations = flowStationRows.map(
-    ({ id, name, billable, firstFlowAt, flowAt, archivedAt }): MeteredStation => ({
+  const stations = meteredRows.map(
+    ({ id, name, billable, firstFlowAt, flowAt, meteringEndedAt, archivedAt }): MeteredStation => ({
       stationId: id,
       name,
       billable,
+      archived: archivedAt !== null,
       flowInterval:
         firstFlowAt && flowAt ? { startMs: toEpochMs(firstFlowAt), endMs: toEpochMs(flowAt) } : null,
-      archivedMs: archivedAt ? toEpochMs(archivedAt) : null,
+      meteringEndedAt: meteringEndedAt ?? archivedAt,
       totals: totalsByStation.get(id) ?? new Map<string, BucketTotal>(),
     }),
   );

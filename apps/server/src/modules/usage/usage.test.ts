@@ -100,6 +100,30 @@ test('only billable stations enter the totals, and level stations have no usage'
   expect((await getUsage(district, '2027-07')).totalVolumeM3).toBe(7200);
 });
 
+test('a station that becomes level-only keeps its usage up to that day, and gains no usage or gap', async ({
+  server,
+  district,
+  station,
+}) => {
+  await sendReadings(station, '2027-06-30T23:00Z', '2027-07-13T09:00Z', { flowM3s: 1 });
+  const pastUsage = await getUsage(district, '2027-06');
+  expect(pastUsage.totalFee).toBe('360.00');
+  await district.admin.patch(station.path, { kind: 'level' });
+  server.clock.setTime('2027-08-02T00:00Z');
+  await district.admin.patch(station.path, { kind: 'level', levelMax: 4 });
+  expect(await getUsage(district, '2027-06')).toEqual(pastUsage);
+  expect(listIncompletePeriods(await getUsage(district, '2027'))).toEqual([]);
+
+  await sendReadings(station, '2027-07-13T09:00Z', '2027-08-02T00:00Z', { flowM3s: 1 });
+  const usage = await getUsage(district, '2027');
+  expect(listVolumes(usage)).toEqual({ '2027-06': 3600, '2027-07': 13 * 86_400 });
+  expect(listIncompletePeriods(usage)).toEqual([]);
+  expect((await getUsage(district, '2027-08')).stations).toEqual([]);
+
+  await district.admin.patch(station.path, { kind: 'flow' });
+  expect((await getUsage(district, '2027-08')).totalVolumeM3).toBe(86_400);
+});
+
 test('reverse flow is netted and reported', async ({ district, station }) => {
   await sendReadings(station, '2027-07-13T08:00Z', '2027-07-13T09:00Z', (index) => ({
     flowM3s: [1, -3, 0][index],
