@@ -89,6 +89,14 @@ test('malformed and oversized JSON bodies are refused on every route that takes 
   }
 });
 
+test('a body with the default Content-Type of curl is refused, naming the header', async ({ station }) => {
+  const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+  expect(await station.device.request('POST', '/device/readings', { readings: [] }, headers)).toMatchObject({
+    status: 400,
+    body: { message: expect.stringContaining('Content-Type must be application/json') },
+  });
+});
+
 test('readings with extreme values and dates are stored or rejected one by one', async ({
   district,
   lead,

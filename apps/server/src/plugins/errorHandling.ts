@@ -39,6 +39,12 @@ function toErrorBody(error: FastifyError | ApiError): ErrorBody {
       message: `request body exceeds the limit of 1 MB (${MAX_JSON_BODY_BYTES} bytes)`,
     };
   }
+  if (error.statusCode === 415) {
+    return {
+      code: 'VALIDATION_FAILED',
+      message: 'Content-Type must be application/json, or multipart/form-data for an image upload',
+    };
+  }
   if (error.statusCode && error.statusCode < 500)
     return { code: 'VALIDATION_FAILED', message: error.message };
 
