@@ -1,8 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { systemClock } from '@headgate/server/adapters/clock';
+import { createRelayPushSender } from '@headgate/server/adapters/pushSender';
 import { createServer, type Server } from '@headgate/server/app';
 import { loadConfig, type ServerConfig } from '@headgate/server/config';
-import type { ServerDependencies } from '@headgate/server/context';
 import { getDevDatabaseUrl } from './database';
 import { generatedTileSource } from './fakes/basemap';
 
@@ -19,9 +19,11 @@ export function loadDevConfig(environment: NodeJS.ProcessEnv): ServerConfig {
 }
 
 /** The production server with the development stand-ins handed in. */
-export function createDevServer(
-  config: ServerConfig,
-  overrides: Partial<ServerDependencies> = {},
-): Promise<Server> {
-  return createServer({ config, clock: systemClock, tileSource: generatedTileSource, ...overrides });
+export function createDevServer(config: ServerConfig, clock = systemClock): Promise<Server> {
+  return createServer({
+    config,
+    clock,
+    tileSource: generatedTileSource,
+    pushSender: createRelayPushSender(config.pushRelayUrl),
+  });
 }

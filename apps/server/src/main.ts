@@ -16,7 +16,7 @@ try {
     config,
     clock: systemClock,
     tileSource: await createDirectoryTileSource(config.tileDirectory),
-    pushSender: config.pushRelayUrl ? createRelayPushSender(config.pushRelayUrl) : undefined,
+    pushSender: createRelayPushSender(config.pushRelayUrl),
   });
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err, signal }) => {
     if (err) app.log.error({ err }, 'shutting down after an uncaught error');

@@ -14,9 +14,11 @@ export const test = baseTest.extend({
     },
     { scope: 'file' },
   ],
-  server: async ({ database }, provide) => {
+  /** Configuration variables of `server`. */
+  environment: ({}, provide) => provide({}),
+  server: async ({ database, environment }, provide) => {
     await database.deleteAllRows();
-    const server = await startTestServer(database.url);
+    const server = await startTestServer(database.url, { environment });
     await provide(server);
     await server.stop();
   },

@@ -28,10 +28,7 @@ export function createTestClock({ isRunning = false } = {}) {
 }
 
 /** Starts an in-process server on a free port with one administrator. Jobs run only on request. */
-export async function startTestServer(
-  databaseUrl,
-  { clock = createTestClock(), environment = {}, dependencies = {} } = {},
-) {
+export async function startTestServer(databaseUrl, { clock = createTestClock(), environment = {} } = {}) {
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'headgate-media-'));
   const config = loadDevConfig({
     DATABASE_URL: databaseUrl,
@@ -42,7 +39,7 @@ export async function startTestServer(
   const instances = [];
 
   async function startInstance() {
-    const instance = await createDevServer(config, { clock, ...dependencies });
+    const instance = await createDevServer(config, clock);
     instances.push(instance);
     return { ...instance, url: await instance.app.listen({ host: '127.0.0.1', port: 0 }) };
   }

@@ -116,8 +116,12 @@ function splitIntoBatches(messages: readonly PushMessage[]): PushMessage[][] {
   return batches;
 }
 
-/** Posts to a relay that implements gorush's `POST /api/push`; `url` is that endpoint. */
-export function createRelayPushSender(url: string, timeoutMs = PUSH_SEND_TIMEOUT_MS): PushSender {
+/** Posts to a relay that implements gorush's `POST /api/push`; `url` is that endpoint, if there is one. */
+export function createRelayPushSender(
+  url: string | undefined,
+  timeoutMs = PUSH_SEND_TIMEOUT_MS,
+): PushSender | undefined {
+  if (url === undefined) return undefined;
   const endpoint = parseEndpoint(url);
   return {
     async sendMessages(messages, signal) {

@@ -2,8 +2,6 @@ import { startFakePushRelay } from '@headgate/dev/fakes/pushRelay';
 import { expect } from 'vitest';
 import { test as baseTest, getTestInstant } from '../../../test/fixtures';
 import { signIn } from '../../../test/testDistrict';
-import { startTestServer } from '../../../test/testServer';
-import { createRelayPushSender } from '../../adapters/pushSender';
 import { pushOutboxJob } from './outbox';
 import { leaseDueDeliveries } from './outboxRepository';
 
@@ -22,13 +20,7 @@ const test = baseTest.extend({
     await provide(relay);
     await relay.close();
   },
-  server: async ({ database, relay }, provide) => {
-    await database.deleteAllRows();
-    const dependencies = { pushSender: createRelayPushSender(relay.url) };
-    const server = await startTestServer(database.url, { dependencies });
-    await provide(server);
-    await server.stop();
-  },
+  environment: ({ relay }, provide) => provide({ PUSH_RELAY_URL: relay.url }),
   district: async ({ server }, provide) => {
     const district = await server.addDistrict();
     await registerToken(district.lead, 'lead');
