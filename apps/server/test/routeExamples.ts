@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DEMO_PASSWORD } from '@headgate/dev/accounts';
-import { createTestImage } from './imageFixtures';
+import { createTestImage, createUploadForm } from './imageFixtures';
 import { getTestInstant, TEST_DATE } from './testServer';
 
 const ALL_USERS = 'lead inspector viewer admin';
@@ -29,7 +29,7 @@ export async function createRouteExamples(server, district) {
   };
 
   const [at, startAt, endAt] = ['09:00', '10:00', '11:00'].map(getTestInstant);
-  const file = new Blob([await createTestImage().png().toBuffer()]);
+  const file = await createTestImage().png().toBuffer();
   const planBody = { gateId: gate.id, targetPct: 40, startAt, endAt };
   const stationBody = { name: 'Weir', lat, lng, kind: 'flow' };
   const cameraBody = {
@@ -47,7 +47,10 @@ export async function createRouteExamples(server, district) {
   await gate.acknowledge(command, 'idle', 100);
   const plan = await lead.post(`${path}/dispatch-plans`, planBody);
   const camera = await admin.post(`${path}/cameras`, cameraBody);
-  const snapshot = await lead.post(`/cameras/${camera.id}/snapshots`, encodeBody({ takenAt: at, file }));
+  const snapshot = await lead.post(
+    `/cameras/${camera.id}/snapshots`,
+    createUploadForm(file, { takenAt: at }),
+  );
   const { id: workOrderId } = await lead.post(`${path}/work-orders`, orderBody);
   const [event] = await district.listEvents();
 
@@ -179,9 +182,8 @@ export async function createRouteExamples(server, district) {
 /** A body with a `file` key is sent as multipart form data. */
 function encodeBody(body) {
   if (!Object.hasOwn(Object(body), 'file')) return body;
-  const formData = new FormData();
-  for (const [name, value] of Object.entries(body)) formData.append(name, value);
-  return formData;
+  const { file, ...fields } = body;
+  return createUploadForm(file, fields);
 }
 
 export async function sendExample(client, { method, template, params, query, body }, headers?) {

@@ -1,9 +1,10 @@
 import { HOME_POSITION } from '@headgate/dev/simulator/camera/footage';
 import { renderFrame } from '@headgate/dev/simulator/camera/scene';
 import { startSimulatedCamera } from '@headgate/dev/simulator/camera/server';
+import { createUploadForm } from './imageFixtures';
 
-export async function createFrameFile(width) {
-  return new Blob([await renderFrame({ scene: 'gate', position: HOME_POSITION, width }).jpeg().toBuffer()]);
+export function createFrameFile(width) {
+  return renderFrame({ scene: 'gate', position: HOME_POSITION, width }).jpeg().toBuffer();
 }
 
 /** Starts a simulated camera and registers it in `district`. Assigning `intercept` simulates a fault. */
@@ -30,9 +31,7 @@ export async function startTestCamera(district, values = {}) {
     path,
     snapshotsPath,
     async uploadSnapshot(client, { file = undefined, ...fields }) {
-      const form = new FormData();
-      for (const [name, value] of Object.entries(fields)) form.append(name, value);
-      form.append('file', file ?? (await createFrameFile(320)));
+      const form = createUploadForm(file ?? (await createFrameFile(320)), fields);
       return client.request('POST', snapshotsPath, form);
     },
     load: () => district.admin.get(path),

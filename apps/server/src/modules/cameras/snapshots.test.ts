@@ -80,7 +80,7 @@ test('a repeated upload is one snapshot, also when its future time was clamped',
 });
 
 test('an upload without a valid time or image stores nothing', async ({ server, lead, camera }) => {
-  for (const fields of [{}, { takenAt: 'yesterday' }, { takenAt, file: new Blob(['text']) }]) {
+  for (const fields of [{}, { takenAt: 'yesterday' }, { takenAt, file: Buffer.from('text') }]) {
     expect(await camera.uploadSnapshot(lead, fields)).toMatchObject(matchError(400, 'VALIDATION_FAILED'));
   }
   expect(await server.query('SELECT id FROM media')).toEqual([]);

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { createApiClient } from '../../../test/apiClient';
-import { getTestInstant, matchError, test as baseTest } from '../../../test/fixtures';
+import { test as baseTest } from '../../../test/dispatchFixtures';
+import { getTestInstant, matchError } from '../../../test/fixtures';
 
 const test = baseTest.extend({
-  requestCommand: ({ lead, gate }, provide) =>
-    provide((body) => lead.request('POST', `/gates/${gate.id}/commands`, body)),
   sendCommand: ({ lead, gate }, provide) =>
     provide((action, targetPct) => lead.post(`/gates/${gate.id}/commands`, { action, targetPct })),
 });
