@@ -13,9 +13,9 @@ const requestSchema = z.object({ notifications: z.array(notificationSchema).min(
  * `down` drops the connection, `slow` withholds the response until the mode changes, `error` responds with 500,
  * `failing` responds with 200 and logs every push as failed, and `iosDisabled` drops iOS pushes without a log entry.
  */
-export type RelayMode = 'up' | 'down' | 'slow' | 'error' | 'failing' | 'iosDisabled';
+type RelayMode = 'up' | 'down' | 'slow' | 'error' | 'failing' | 'iosDisabled';
 
-export interface FakePushRelay {
+interface FakePushRelay {
   /** The value for `PUSH_RELAY_URL`. */
   url: string;
   requestCount: number;

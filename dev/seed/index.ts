@@ -3,11 +3,11 @@ import { districts, users } from '@headgate/server/db/schema/accounts';
 import { type DemoDistrict, loadDemoDistrict } from './demoDistrict';
 import { seedEvents } from './events';
 import { seedInventory } from './inventory';
-import { seedPlanHistory, topUpPlans } from './plans';
+import { seedPlanHistory, ensureUpcomingPlans } from './plans';
 import { seedReadings } from './readings';
 import { seedWorkOrders } from './workOrders';
 
-/** Seeds an empty database; in any other, only tops up the demo district's plans. */
+/** Seeds an empty database; in any other, only adds upcoming plans to the demo district. */
 export async function prepareDemoData(context: ServerContext): Promise<DemoDistrict> {
   const isEmpty = (await context.db.$count(districts)) + (await context.db.$count(users)) === 0;
   if (isEmpty) {
@@ -20,6 +20,6 @@ export async function prepareDemoData(context: ServerContext): Promise<DemoDistr
     await seedWorkOrders(newDistrict);
   }
   const demo = await loadDemoDistrict(context);
-  await topUpPlans(demo);
+  await ensureUpcomingPlans(demo);
   return demo;
 }

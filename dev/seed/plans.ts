@@ -26,7 +26,7 @@ interface DemoPlan {
   note?: string;
 }
 
-/** Returns undefined if the gate was deleted or is booked. */
+/** Returns undefined if the gate was deleted or has an overlapping plan. */
 async function tryCreatePlan(
   demo: DemoDistrict,
   { gateName, startMs, hours, ...values }: DemoPlan,
@@ -121,11 +121,11 @@ export async function seedPlanHistory(demo: DemoDistrict): Promise<void> {
 }
 
 /** Ensures that a plan is running, that one starts within minutes, and that the coming days have some. */
-export async function topUpPlans(demo: DemoDistrict): Promise<void> {
+export async function ensureUpcomingPlans(demo: DemoDistrict): Promise<void> {
   const minuteMs = Math.floor(demo.context.clock.now() / MINUTE_MS) * MINUTE_MS;
   const { runningCount, plannedCount, nextPlan } = await getDispatchSummary(demo.context, demo.id);
 
-  async function bookFirstFreeGate(startMs: number): Promise<void> {
+  async function createPlanOnAnyGate(startMs: number): Promise<void> {
     for (const gateName of Object.keys(nominalOpenings).reverse() as DemoGateName[]) {
       if (
         await tryCreatePlan(demo, { gateName, targetPct: nominalOpenings[gateName] + 10, startMs, hours: 1 })
@@ -133,9 +133,9 @@ export async function topUpPlans(demo: DemoDistrict): Promise<void> {
         return;
     }
   }
-  if (runningCount === 0) await bookFirstFreeGate(minuteMs);
+  if (runningCount === 0) await createPlanOnAnyGate(minuteMs);
   if (!nextPlan || toEpochMs(nextPlan.startAt) > minuteMs + 5 * MINUTE_MS)
-    await bookFirstFreeGate(minuteMs + 4 * MINUTE_MS);
+    await createPlanOnAnyGate(minuteMs + 4 * MINUTE_MS);
   if (plannedCount >= 3) return;
 
   const rows: [DemoGateName, targetPct: number, startHour: number, hours: number][] = [

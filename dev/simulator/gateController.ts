@@ -11,7 +11,7 @@ import { type DeviceRequest, runDeviceLoop } from './deviceClient';
 const STEP_INTERVAL_MS = 400;
 const FAULT_MESSAGE = 'motor overload';
 
-export interface GateControllerOptions {
+interface GateControllerOptions {
   gateId: string;
   openingPct: number;
   request: DeviceRequest;

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, toIsoString } from '@headgate/domain';
 import { type DemoGateName, type DemoStation, getLevelLimit, nominalOpenings } from '../demo/district';
 import { sampleNoise } from '../demo/noise';
 
-export interface SimulatedReading {
+interface SimulatedReading {
   at: string;
   flowM3s?: number | undefined;
   levelM?: number | undefined;

@@ -12,7 +12,7 @@ export const HOME_POSITION: CameraPosition = { pan: 0, tilt: 0, zoom: 0 };
 /** The other scenes have only `HOME_POSITION`. */
 export const STEERABLE_SCENE: SceneName = 'gate';
 
-export interface Footage {
+interface Footage {
   initSegment: Buffer;
   /** Returns the clip nearest to `position`, timed as the stream's segment number `sequence`. */
   createSegment: (position: CameraPosition, sequence: number) => Buffer;

@@ -1,7 +1,7 @@
 import { type PtzVelocity, SECOND_MS, ZERO_VELOCITY } from '@headgate/domain';
 import type { CameraPosition } from './scene';
 
-export interface Motor {
+interface Motor {
   getPosition: () => CameraPosition;
   setVelocity: (velocity: PtzVelocity) => void;
 }

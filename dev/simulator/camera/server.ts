@@ -19,7 +19,7 @@ interface SimulatedCameraOptions {
   interceptRequest?: (request: FastifyRequest, reply: FastifyReply) => unknown;
 }
 
-export interface SimulatedCamera {
+interface SimulatedCamera {
   streamUrl: string;
   onvif: OnvifSettings;
   close: () => Promise<void>;

@@ -12,7 +12,7 @@ const IOS_BUNDLE_ID = 'org.headgate.app';
 /** The errors of APNs and FCM for a token whose app is no longer installed. */
 const UNREGISTERED_ERROR_PATTERN = /Unregistered|NotRegistered|Requested entity was not found/i;
 
-export interface PushMessage extends PushToken {
+interface PushMessage extends PushToken {
   id: string;
   content: NotificationContent;
 }

@@ -12,7 +12,7 @@ const RECONNECT_DELAY_MS = 500;
 
 export type Change =
   | { topic: StreamTopic; districtId: string; ids: string[] }
-  /** `ids` are stations whose controllers have a new command or a new key. */
+  /** `ids` are stations whose controllers have a new command. */
   | { topic: 'device'; ids: string[] }
   /** `ids` are users or sessions whose open streams must close. */
   | { topic: 'revocation'; ids: string[] };

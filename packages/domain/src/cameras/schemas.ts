@@ -24,7 +24,7 @@ const streamUrlSchema = z
     ),
   );
 
-export const onvifSettingsSchema = z.object({
+const onvifSettingsSchema = z.object({
   url: createHttpUrlSchema(
     'Enter the ONVIF address, such as http://192.0.2.10/onvif/device_service',
     'Enter the user name and password in their own fields',

@@ -15,7 +15,7 @@ export interface Interval {
 }
 
 /** Wall-clock value without a zone: `date` is `YYYY-MM-DD`, `time` is `HH:mm`. */
-export interface LocalDateTime {
+interface LocalDateTime {
   date: string;
   time: string;
 }
@@ -54,6 +54,11 @@ export function toLocalDateTime(instant: Instant, timeZone: string): LocalDateTi
 
 export function toLocalDate(instant: Instant, timeZone: string): string {
   return toLocalDateTime(instant, timeZone).date;
+}
+
+/** Returns `YYYY-MM`. */
+export function toLocalMonth(instant: Instant, timeZone: string): string {
+  return toLocalDate(instant, timeZone).slice(0, 7);
 }
 
 /**

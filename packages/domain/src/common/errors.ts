@@ -44,7 +44,7 @@ export const errorBodySchema = z.object({
 export type ErrorBody = z.infer<typeof errorBodySchema>;
 
 /** User-facing text for each `details.cause` of `RESOURCE_IN_USE`. */
-export const deletionBlockerMessages = {
+const deletionBlockerMessages = {
   pendingCommand: 'A gate command is still pending. Try again in a minute.',
   activePlan: 'A planned or running dispatch plan uses it. Cancel the plan or wait until it ends.',
   openWorkOrder: 'An open work order includes it. The order must be submitted or cancelled first.',

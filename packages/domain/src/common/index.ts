@@ -4,4 +4,5 @@ export * from './format';
 export * from './input';
 export * from './instants';
 export * from './pagination';
+export * from './protocol';
 export * from './schemas';

@@ -1,8 +1,7 @@
 import * as z from 'zod';
 import type { Coordinates } from './schemas';
 
-export type DecimalParseResult =
-  { value: number | null; error?: undefined } | { value?: undefined; error: string };
+type DecimalParseResult = { value: number | null; error?: undefined } | { value?: undefined; error: string };
 
 /** Parses a typed number with a decimal point or comma. Blank text yields null. */
 export function parseDecimal(text: string): DecimalParseResult {

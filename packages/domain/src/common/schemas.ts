@@ -3,10 +3,7 @@ import { toIsoString } from './calendar';
 import { parseInstant } from './instants';
 
 export const MAX_NAME_LENGTH = 120;
-export const MAX_NOTE_LENGTH = 2000;
-
-/** Response header with the server's clock in epoch milliseconds; clients derive statuses from it. */
-export const SERVER_TIME_HEADER = 'x-server-time';
+const MAX_NOTE_LENGTH = 2000;
 
 /** PostgreSQL rejects NUL characters in `text` and unpaired surrogates in `jsonb`. */
 function isStorableText(text: string): boolean {
@@ -61,25 +58,3 @@ export interface Coordinates {
   lat: number;
   lng: number;
 }
-
-/** Values of the `event` field on a district's event stream. */
-export const streamTopics = [
-  'station',
-  'gate',
-  'gateCommand',
-  'dispatchPlan',
-  'event',
-  'camera',
-  'workOrder',
-  'notification',
-  'deletion',
-] as const;
-export type StreamTopic = (typeof streamTopics)[number];
-
-export const tileMetadataSchema = z.object({
-  /** Highest zoom level that has tiles; null if the server has none. */
-  maxZoom: z.number().nullable(),
-  /** Plain text. */
-  attribution: z.string(),
-});
-export type TileMetadata = z.infer<typeof tileMetadataSchema>;

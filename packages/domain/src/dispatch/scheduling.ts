@@ -3,19 +3,19 @@ import type { CommandIntent } from '../gates';
 import type { PlanTiming } from './intervals';
 import type { ActionOutcome, DispatchPlan, OmissionReason, PlanPhase } from './schemas';
 
-export const MAX_ACTION_DELAY_MS = 15 * MINUTE_MS;
+const MAX_ACTION_DELAY_MS = 15 * MINUTE_MS;
 
-export type SchedulablePlan = PlanTiming &
+type SchedulablePlan = PlanTiming &
   Pick<DispatchPlan, 'targetPct' | 'endAction' | 'startOutcome' | 'endOutcome'>;
 
-export interface PlanAction<Plan extends SchedulablePlan> {
+interface PlanAction<Plan extends SchedulablePlan> {
   plan: Plan;
   phase: PlanPhase;
   dueMs: number;
   command: CommandIntent;
 }
 
-export interface GateSchedulingState {
+interface GateSchedulingState {
   isPaused: boolean;
   isFaulted: boolean;
   hasPendingCommand: boolean;
@@ -23,7 +23,7 @@ export interface GateSchedulingState {
   hasManualCommand: boolean;
 }
 
-export interface SchedulingDecision<Plan extends SchedulablePlan> {
+interface SchedulingDecision<Plan extends SchedulablePlan> {
   omissions: { action: PlanAction<Plan>; reason: OmissionReason }[];
   /** Due actions that are neither omitted nor sent wait for the next decision. */
   actionToSend: PlanAction<Plan> | null;

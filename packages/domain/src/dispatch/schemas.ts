@@ -5,14 +5,14 @@ import { commandActions, commandStatuses, targetPctSchema } from '../gates';
 export const planStatuses = ['running', 'planned', 'finished', 'cancelled'] as const;
 export type PlanStatus = (typeof planStatuses)[number];
 
-export const endActions = ['none', 'close'] as const;
+const endActions = ['none', 'close'] as const;
 export type EndAction = (typeof endActions)[number];
 
 /** The two points of a plan at which an action can fall due. */
-export const planPhases = ['start', 'end'] as const;
+const planPhases = ['start', 'end'] as const;
 export type PlanPhase = (typeof planPhases)[number];
 
-export const actionOutcomes = [...commandStatuses, 'missed', 'skipped'] as const;
+const actionOutcomes = [...commandStatuses, 'missed', 'skipped'] as const;
 export type ActionOutcome = (typeof actionOutcomes)[number];
 
 /** Reasons for which a due action is not sent. */

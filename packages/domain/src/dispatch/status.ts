@@ -24,7 +24,7 @@ export function doesCommandOverridePlan(
   return getCommandTargetPct(command) !== plan.targetPct;
 }
 
-export interface PlanFailure {
+interface PlanFailure {
   phase: PlanPhase;
   outcome: 'missed' | 'failed' | 'timeout';
 }

@@ -8,7 +8,7 @@ import {
   pageQuerySchema,
 } from '../common';
 
-export const gateStates = ['idle', 'moving', 'fault'] as const;
+const gateStates = ['idle', 'moving', 'fault'] as const;
 export type GateState = (typeof gateStates)[number];
 
 export const commandActions = ['open', 'close', 'stop', 'set'] as const;

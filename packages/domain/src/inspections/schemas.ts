@@ -10,7 +10,7 @@ import {
   pageQuerySchema,
 } from '../common';
 
-export const MAX_ORDER_POINTS = 200;
+const MAX_ORDER_POINTS = 200;
 export const MAX_TRACK_BATCH_SIZE = 500;
 
 export const orderStatuses = ['assigned', 'accepted', 'submitted', 'cancelled'] as const;

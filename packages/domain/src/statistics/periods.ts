@@ -7,7 +7,7 @@ import {
   toIsoString,
 } from '../common';
 
-export interface LocalDay extends Interval {
+interface LocalDay extends Interval {
   date: string;
 }
 

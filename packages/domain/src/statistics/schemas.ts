@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { getDayDifference, idSchema, localDateSchema, supportedYearCheck } from '../common';
 import { metrics } from '../stations';
 
-export const MAX_STATISTICS_DAYS = 90;
+const MAX_STATISTICS_DAYS = 90;
 export const MAX_STATISTICS_STATIONS = 4;
 
 /** Returns the user-facing reason why the local days `from` to `to` are not a valid range, or null. */

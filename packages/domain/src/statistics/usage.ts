@@ -6,7 +6,7 @@ import {
   getDateRangeInterval,
   type Interval,
   toEpochMs,
-  toLocalDate,
+  toLocalMonth,
 } from '../common';
 import { MAX_READING_AGE_MS } from '../stations';
 import { createDayLocator, getPeriodDates, isYearPeriod, listBucketPeriods } from './periods';
@@ -142,7 +142,7 @@ export function createUsageReport(
     totalVolumeM3: sumPeriod(billableRows).volumeM3,
     totalFee: totalFee.toFixed(2),
     roundingAdjustment: totalFee.minus(sumFees(stations.map(({ fee }) => fee))).toFixed(2),
-    firstMonth: firstFlowMs === Infinity ? null : toLocalDate(firstFlowMs, timeZone).slice(0, 7),
+    firstMonth: firstFlowMs === Infinity ? null : toLocalMonth(firstFlowMs, timeZone),
     stations,
     buckets: buckets.map((bucket, index) => ({
       period: bucket.period,

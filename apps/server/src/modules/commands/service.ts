@@ -9,7 +9,7 @@ import { issueCommand, resolvePendingCommand, toCommand } from './lifecycle';
 import * as repository from './repository';
 import { checkTravelDeadline } from './travel';
 
-export interface CommandResult {
+interface CommandResult {
   command: GateCommand;
   isReplay: boolean;
 }

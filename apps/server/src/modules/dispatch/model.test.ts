@@ -13,24 +13,24 @@ const planValuesArbitrary = fc.record({
   endAction: fc.constantFrom('none', 'close', 'close'),
 });
 
-const weightedStep = (weight, type, fields = {}) => ({
+const createWeightedStep = (weight, type, fields = {}) => ({
   weight,
   arbitrary: fc.record({ type: fc.constant(type), ...fields }),
 });
 
 const stepArbitrary = fc.oneof(
-  weightedStep(5, 'create', { values: planValuesArbitrary }),
-  weightedStep(2, 'edit', { planIndex: fc.nat(2), values: planValuesArbitrary }),
-  weightedStep(1, 'cancel', { planIndex: fc.nat(2) }),
-  weightedStep(2, 'command', {
+  createWeightedStep(5, 'create', { values: planValuesArbitrary }),
+  createWeightedStep(2, 'edit', { planIndex: fc.nat(2), values: planValuesArbitrary }),
+  createWeightedStep(1, 'cancel', { planIndex: fc.nat(2) }),
+  createWeightedStep(2, 'command', {
     action: fc.constantFrom('open', 'close', 'stop'),
     pauseSchedule: fc.constantFrom(false, false, false, true),
   }),
-  weightedStep(2, 'pause', { paused: fc.constantFrom(true, false, false) }),
-  weightedStep(3, 'reply', { ok: fc.constantFrom(true, true, false) }),
-  weightedStep(1, 'report', { state: fc.constantFrom('idle', 'idle', 'fault') }),
-  weightedStep(6, 'advance', { seconds: fc.constantFrom(0, 20, 61, 300, 300) }),
-  weightedStep(2, 'downtime', { seconds: fc.constantFrom(300, 600, 1500) }),
+  createWeightedStep(2, 'pause', { paused: fc.constantFrom(true, false, false) }),
+  createWeightedStep(3, 'reply', { ok: fc.constantFrom(true, true, false) }),
+  createWeightedStep(1, 'report', { state: fc.constantFrom('idle', 'idle', 'fault') }),
+  createWeightedStep(6, 'advance', { seconds: fc.constantFrom(0, 20, 61, 300, 300) }),
+  createWeightedStep(2, 'downtime', { seconds: fc.constantFrom(300, 600, 1500) }),
 );
 
 /** Applies steps through the API and records, in order, only what a lead could observe. */

@@ -6,7 +6,7 @@ import {
   getFeeRate,
   type Page,
   type PageQuery,
-  toLocalDate,
+  toLocalMonth,
   type User,
 } from '@headgate/domain';
 import type { ServerContext } from '../../context';
@@ -17,12 +17,8 @@ import { runQueuedRebuilds } from '../statistics/rebuild';
 import { enqueueRebuilds } from '../statistics/rollupRepository';
 import * as repository from './repository';
 
-function getCurrentMonth(nowMs: number, timeZone: string): string {
-  return toLocalDate(nowMs, timeZone).slice(0, 7);
-}
-
 function toDistrict(row: repository.DistrictRow, nowMs: number): District {
-  return { ...row, feeRatePerM3: getFeeRate(row.feeRates, getCurrentMonth(nowMs, row.timeZone)) };
+  return { ...row, feeRatePerM3: getFeeRate(row.feeRates, toLocalMonth(nowMs, row.timeZone)) };
 }
 
 function getAccessibleIds(user: User): string[] | undefined {
@@ -75,7 +71,7 @@ export async function updateDistrict(
     const nowMs = context.clock.now();
     const timeZone = values.timeZone ? await resolveTimeZone(tx, values.timeZone) : previous.timeZone;
     const feeRates = feeRatePerM3
-      ? addFeeRate(previous.feeRates, feeRateEffectiveMonth ?? getCurrentMonth(nowMs, timeZone), feeRatePerM3)
+      ? addFeeRate(previous.feeRates, feeRateEffectiveMonth ?? toLocalMonth(nowMs, timeZone), feeRatePerM3)
       : previous.feeRates;
     if (timeZone !== previous.timeZone) await enqueueRebuilds(tx, id);
     return toDistrict(await repository.updateDistrictRow(tx, id, { ...values, timeZone, feeRates }), nowMs);

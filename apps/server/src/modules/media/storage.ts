@@ -7,7 +7,7 @@ function getImagePath(mediaDirectory: string, id: string, variant: ImageVariant)
   return join(mediaDirectory, id.slice(0, 2), `${id}.${variant}.jpg`);
 }
 
-/** Flushes to disk, because a phone deletes its own copy once the upload is acknowledged. */
+/** Flushes to disk, because a phone deletes its own copy once the server has confirmed its check-in or snapshot. */
 export async function writeImageFiles(
   mediaDirectory: string,
   id: string,

@@ -18,13 +18,13 @@ import { createGroupWriter, type SampleWriter } from './groupWriter';
 import * as repository from './sampleRepository';
 
 /** A station as this instance last wrote it. Any other write to its row changes `rowVersion`. */
-export interface StationSnapshot extends repository.WriteResult {
+interface StationSnapshot extends repository.WriteResult {
   station: repository.SampleWrite['station'];
   conditionSignature: string;
 }
 
 /** What `appendSamples` keeps between requests. */
-export interface AppendState {
+interface AppendState {
   snapshots: Map<string, StationSnapshot>;
   writeSamples: SampleWriter;
 }

@@ -9,7 +9,7 @@ const SAMPLE_COLUMNS = `round(date_part('epoch', at) * 1000) AS "atMs", flow_m3s
 const TIME_ZONE_COLUMN = '(SELECT time_zone FROM districts WHERE id = district_id) AS "timeZone"';
 const FLOAT8_TYPE_ID = 701;
 
-export type IngestStation = MonitoredStation & { timeZone: string };
+type IngestStation = MonitoredStation & { timeZone: string };
 
 export interface SampleWrite {
   /** With its new latest values. */

@@ -106,7 +106,6 @@ export function issueDeviceKey({ runTransaction }: ServerContext, key: DistrictR
     const deviceKey = generateToken();
     await repository.upsertDeviceKey(tx, id, hashToken(deviceKey));
     tx.publishChange({ topic: 'station', districtId, ids: [id] });
-    tx.publishChange({ topic: 'device', ids: [id] });
     return deviceKey;
   });
 }

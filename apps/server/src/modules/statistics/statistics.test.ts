@@ -80,22 +80,25 @@ test('above 2,000 points a series has local hours, and the summary of the raw re
 });
 
 test('90 days and 4 stations are the limits', async ({ server, district, lead, station }) => {
-  const request = (stations, from, to) => lead.request('GET', getPath(district, stations, 'flow', from, to));
-  expect((await request([station], '2027-01-01', '2027-03-31')).status).toBe(200);
-  expect(await request([station], '2027-01-01', '2027-04-01')).toMatchObject(
+  const requestStatistics = (stations, from, to) =>
+    lead.request('GET', getPath(district, stations, 'flow', from, to));
+  expect((await requestStatistics([station], '2027-01-01', '2027-03-31')).status).toBe(200);
+  expect(await requestStatistics([station], '2027-01-01', '2027-04-01')).toMatchObject(
     matchError(400, 'VALIDATION_FAILED', {
       fields: { to: 'This range has 91 days. The maximum is 90 days.' },
     }),
   );
   const stations = await Promise.all(Array.from({ length: 4 }, () => district.addStation()));
-  expect((await request(stations, '2027-01-01')).body.series).toHaveLength(4);
+  expect((await requestStatistics(stations, '2027-01-01')).body.series).toHaveLength(4);
   for (const response of [
-    await request([...stations, station], '2027-01-01'),
-    await request([], '2027-01-01'),
-    await request([station], '2027-01-02', '2027-01-01'),
-    await request([station], '2027-02-30'),
+    await requestStatistics([...stations, station], '2027-01-01'),
+    await requestStatistics([], '2027-01-01'),
+    await requestStatistics([station], '2027-01-02', '2027-01-01'),
+    await requestStatistics([station], '2027-02-30'),
   ])
     expect(response).toMatchObject(matchError(400, 'VALIDATION_FAILED'));
   const foreignStation = await (await server.addDistrict()).addStation();
-  expect(await request([station, foreignStation], '2027-01-01')).toMatchObject(matchError(404, 'NOT_FOUND'));
+  expect(await requestStatistics([station, foreignStation], '2027-01-01')).toMatchObject(
+    matchError(404, 'NOT_FOUND'),
+  );
 });

@@ -1,6 +1,7 @@
 import {
   createTextSchema,
   type DistrictMember,
+  idSchema,
   type Page,
   type PageQuery,
   type Role,
@@ -36,7 +37,7 @@ const userKeyset = createKeyset<Pick<User, 'email'>>({
 const memberKeyset = createKeyset<DistrictMember>({
   columns: [users.id],
   direction: 'ascending',
-  keySchema: z.tuple([z.guid()]),
+  keySchema: z.tuple([idSchema]),
   getKey: ({ id }) => [id],
 });
 
