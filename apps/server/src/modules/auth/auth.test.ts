@@ -1,11 +1,13 @@
 import { DEMO_PASSWORD } from '@headgate/dev/accounts';
 import { DAY_MS, MINUTE_MS } from '@headgate/domain';
 import { expect } from 'vitest';
-import { matchError, test } from '../../../test/fixtures';
+import { test as baseTest, matchError } from '../../../test/fixtures';
 import { signIn } from '../../../test/testDistrict';
 
-const requestLogin = (server, email, password = DEMO_PASSWORD) =>
-  server.anonymous.request('POST', '/auth/login', { email, password });
+const test = baseTest.extend({ environment: ({}, provide) => provide({ TRUST_PROXY: '127.0.0.1' }) });
+
+const requestLogin = (server, email, password = DEMO_PASSWORD, headers?) =>
+  server.anonymous.request('POST', '/auth/login', { email, password }, headers);
 
 test('login ignores case and surrounding spaces and returns only the user’s districts', async ({
   server,
@@ -50,6 +52,8 @@ test('10 failed sign-ins block the account and address for 15 minutes, also when
   expect(responses.filter(({ status }) => status === 401)).toHaveLength(10);
   expect(await requestLogin(server, lead.user.email)).toMatchObject(matchError(429, 'RATE_LIMITED'));
   expect((await requestLogin(server, server.admin.user.email)).status).toBe(200);
+  const otherAddressHeaders = { 'x-forwarded-for': '192.0.2.7' };
+  expect((await requestLogin(server, lead.user.email, DEMO_PASSWORD, otherAddressHeaders)).status).toBe(200);
   server.clock.setTime(server.clock.now() + 15 * MINUTE_MS);
   expect((await requestLogin(server, lead.user.email)).status).toBe(200);
 });

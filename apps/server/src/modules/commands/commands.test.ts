@@ -52,6 +52,21 @@ describe('sending', () => {
     await expect.poll(() => result).toMatchObject({ items: [{ id }] });
   });
 
+  test('a waiting poll whose key was replaced receives no command', async ({
+    server,
+    district,
+    gate,
+    sendCommand,
+  }) => {
+    const poll = gate.pollCommands(30);
+    await expect.poll(async () => (await gate.load()).controllerSeenAt).not.toBeNull();
+    await district.admin.post(`${gate.station.path}/device-key`);
+    await sendCommand('open');
+    // A shutdown ends the poll with the commands that it may receive.
+    await server.restartAt(server.clock.now());
+    expect(await poll).toEqual([]);
+  });
+
   test.for([
     { action: 'set' },
     { action: 'set', targetPct: 40.5 },

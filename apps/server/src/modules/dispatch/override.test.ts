@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { test } from '../../../test/dispatchFixtures';
 import { getTestInstant, matchError } from '../../../test/fixtures';
@@ -73,6 +74,14 @@ describe('override and pause', () => {
     await server.runJobs();
     expect(await listSent()).toEqual([]);
     expect((await plans.load(plan)).startOutcome).toBe('skipped');
+  });
+
+  test('a repeated request does not pause a resumed gate again', async ({ lead, gate, requestCommand }) => {
+    const body = { id: randomUUID(), action: 'close', pauseSchedule: true };
+    await requestCommand(body);
+    await lead.put(`/gates/${gate.id}/schedule`, { paused: false });
+    expect((await requestCommand(body)).status).toBe(200);
+    expect((await gate.load()).schedulePaused).toBe(false);
   });
 
   test('the pause takes effect although its command is refused', async ({ gate, requestCommand }) => {

@@ -87,6 +87,7 @@ test('outstanding events exclude gate operations and acknowledged events; their 
   expect(await lead.get(`${district.path}/event-summary`)).toEqual({ outstandingCount: 3 });
   await addEvents(server, station, Array(100).fill({}));
   expect(await lead.get(`${district.path}/event-summary`)).toEqual({ outstandingCount: 100 });
+  expect((await lead.get(`${district.path}/events`)).items, 'default page size').toHaveLength(50);
 });
 
 test('the pages of any filter hold each matching event once, with both local end days included', async ({

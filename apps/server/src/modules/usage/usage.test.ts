@@ -151,6 +151,15 @@ test('a new rate applies from its month and reprices no earlier one', async ({ d
   ).toMatchObject(matchError(400, 'VALIDATION_FAILED'));
 });
 
+test('the default month of a new rate is that of the district’s time zone', async ({ server }) => {
+  server.clock.setTime('2027-08-01T00:05+08:00');
+  const district = await server.addDistrict({ timeZone: 'Asia/Shanghai' });
+  expect((await district.admin.patch(district.path, { feeRatePerM3: '0' })).feeRates).toEqual([
+    { effectiveMonth: null, feeRatePerM3: '0.10' },
+    { effectiveMonth: '2027-08', feeRatePerM3: '0' },
+  ]);
+});
+
 test("a malformed period and another district's station are refused", async ({ server, district, lead }) => {
   for (const period of ['', '27', '2027-13', '2027-6', '2027-06-01', '0000'])
     expect(await lead.request('GET', `${district.path}/usage?period=${period}`)).toMatchObject(

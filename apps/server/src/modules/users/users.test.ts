@@ -17,6 +17,22 @@ test('a role change applies to the next request and closes open streams', async 
   await expect.poll(() => stream.isClosed).toBe(true);
 });
 
+test('removal from a district applies to the next request and closes open streams', async ({
+  server,
+  district,
+  lead,
+}) => {
+  const stream = await lead.openStream(`${district.path}/stream`);
+  await server.admin.patch(`/users/${lead.user.id}`, { districtIds: [] });
+  expect((await lead.request('GET', `${district.path}/stations`)).status).toBe(404);
+  await expect.poll(() => stream.isClosed).toBe(true);
+});
+
+test('a password reset revokes the user’s tokens', async ({ server, lead }) => {
+  await server.admin.patch(`/users/${lead.user.id}`, { password: `${DEMO_PASSWORD}-2` });
+  expect((await lead.request('GET', '/me')).status).toBe(401);
+});
+
 test('deactivation revokes tokens, closes streams and blocks sign-in', async ({ server, district, lead }) => {
   const stream = await lead.openStream(`${district.path}/stream`);
   await server.admin.patch(`/users/${lead.user.id}`, { active: false });
