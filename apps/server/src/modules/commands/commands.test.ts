@@ -241,4 +241,43 @@ describe('travel', () => {
     await server.advanceTo(getTestInstant('09:20'));
     expect(await district.listEvents('gateFault')).toEqual([]);
   });
+
+  test.for([
+    ['idle', 0, []],
+    ['idle', 70, ['East Lateral Gate stopped at 70% instead of 0%']],
+    ['moving', 70, ['East Lateral Gate did not report reaching 0% within 15 minutes']],
+  ])(
+    'a refused command does not replace the target of a gate that is %s at %d',
+    async ([state, openingPct, expectedMessages], { server, district, gate, sendCommand }) => {
+      await gate.acknowledge(await sendCommand('close'), 'moving', 80);
+      const command = await sendCommand('open');
+      await gate.report(state, openingPct);
+      await gate.reject(command, 'busy');
+      await server.advanceTo(getTestInstant('09:20'));
+      expect((await district.listEvents('gateFault')).map(({ message }) => message)).toEqual([
+        'The command to open East Lateral Gate failed: busy',
+        ...expectedMessages,
+      ]);
+    },
+  );
+
+  test('a newer command that times out ends the monitoring, also if it is refused late', async ({
+    server,
+    district,
+    gate,
+    sendCommand,
+  }) => {
+    await gate.acknowledge(await sendCommand('close'), 'moving', 80);
+    const command = await sendCommand('open');
+    await gate.report('idle', 70);
+    server.clock.setTime(getTestInstant('09:01'));
+    await gate.reject(command, 'busy');
+    await server.advanceTo(getTestInstant('09:20'));
+    expect(await district.listEvents('gateFault')).toMatchObject([
+      { message: expect.stringContaining('No reply') },
+    ]);
+    expect(await server.query('SELECT travel_deadline_at FROM gates')).toEqual([
+      { travel_deadline_at: null },
+    ]);
+  });
 });

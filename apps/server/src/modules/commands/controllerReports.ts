@@ -41,8 +41,9 @@ async function applyAcknowledgedPosition(
 ): Promise<void> {
   // Only a position report clears a fault: a controller may accept a command while its drive is still faulted.
   await storePosition(tx, gate, gate.state === 'fault' ? { ...report, state: 'fault' } : report, nowMs);
-  if (command.id !== gate.lastCommandId || getCommandTargetPct(command) === null) return;
-  const travelDeadlineAt = toIsoString(nowMs + TRAVEL_TIMEOUT_MS);
+  if (command.id !== gate.lastCommandId) return;
+  const travelDeadlineAt =
+    getCommandTargetPct(command) === null ? null : toIsoString(nowMs + TRAVEL_TIMEOUT_MS);
   await updateGateRow(tx, gate, { travelDeadlineAt });
   await checkTravelReport(tx, { ...gate, travelDeadlineAt }, report, nowMs);
 }
@@ -67,7 +68,9 @@ export function acknowledgeCommand(
     if (command.status === 'pending')
       await settleCommand(tx, gate, command, { status: ack.ok ? 'done' : 'failed', error }, nowMs);
     else await updateCommandRow(tx, command, { ackAt: toIsoString(nowMs), error });
+    // After a refusal the previous target still applies, also to a position that was reported meanwhile.
     if (ack.ok) await applyAcknowledgedPosition(tx, gate, command, ack, nowMs);
+    else if (command.status === 'pending') await checkTravelReport(tx, gate, gate, nowMs);
     return toCommand(await loadCommand(), nowMs);
   });
 }

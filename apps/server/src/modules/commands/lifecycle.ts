@@ -66,7 +66,7 @@ export async function issueCommand(
     gateId: gate.id,
     sentAt,
   });
-  await updateGateRow(tx, gate, { lastCommandId: command.id, travelDeadlineAt: null, travelError: null });
+  await updateGateRow(tx, gate, { lastCommandId: command.id, travelError: null });
   await createEvent(tx, {
     ...getGateSource(gate),
     planId: command.planId,
@@ -122,5 +122,7 @@ export async function resolvePendingCommand(
   const command = await repository.findStoredPendingCommand(tx, gate.id);
   if (!command || getCommandStatus(command, nowMs) === 'pending') return command;
   await settleCommand(tx, gate, command, { status: 'timeout' }, nowMs);
+  // The command may have replaced the monitored target.
+  await updateGateRow(tx, gate, { travelDeadlineAt: null });
   return undefined;
 }

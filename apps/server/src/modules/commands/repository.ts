@@ -1,5 +1,5 @@
 import { COMMAND_TIMEOUT_MS, type CommandQuery, type Page, toIsoString } from '@headgate/domain';
-import { and, eq, getTableColumns, inArray, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, lte, ne, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Device } from '../../context';
 import type { Database, Transaction } from '../../db/client';
@@ -38,11 +38,14 @@ function publishCommand(tx: Transaction, { id, districtId, gateId }: CommandRow)
   tx.publishChange({ topic: 'gate', districtId, ids: [gateId] });
 }
 
-export async function findCommand(
-  db: Database,
-  id: string | null | undefined,
-): Promise<CommandView | undefined> {
+export async function findCommand(db: Database, id: string | undefined): Promise<CommandView | undefined> {
   return id ? (await selectCommands(db, eq(gateCommands.id, id), 1))[0] : undefined;
+}
+
+/** Returns the gate's newest command that its controller has not refused. */
+export async function findEffectiveCommand(db: Database, gateId: string): Promise<CommandView | undefined> {
+  const condition = and(eq(gateCommands.gateId, gateId), ne(gateCommands.status, 'failed'));
+  return (await selectCommands(db, condition, 1))[0];
 }
 
 /** Returns the commands oldest first. */

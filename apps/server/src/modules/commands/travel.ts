@@ -1,15 +1,9 @@
-import {
-  formatPercent,
-  getCommandTargetPct,
-  isAtTarget,
-  type PositionReport,
-  toEpochMs,
-} from '@headgate/domain';
+import { formatPercent, getCommandTargetPct, isAtTarget, toEpochMs } from '@headgate/domain';
 import type { Transaction } from '../../db/client';
 import { recordPlanChange } from '../dispatch/repository';
 import { type GateRow, updateGateRow } from '../gates/repository';
 import { createGateFaultEvent } from './lifecycle';
-import { findCommand } from './repository';
+import { findEffectiveCommand } from './repository';
 
 // Verifies that a gate reaches the target that it acknowledged. Callers hold the gate's lock.
 
@@ -18,9 +12,10 @@ interface Travel {
   planId: string | null;
 }
 
+/** Returns undefined while a newer command, which may replace the target, has no acknowledgement. */
 async function findTravel(tx: Transaction, gate: GateRow): Promise<Travel | undefined> {
-  const command = await findCommand(tx, gate.lastCommandId);
-  const targetPct = command ? getCommandTargetPct(command) : null;
+  const command = await findEffectiveCommand(tx, gate.id);
+  const targetPct = command?.ackAt ? getCommandTargetPct(command) : null;
   return command && targetPct !== null ? { targetPct, planId: command.planId } : undefined;
 }
 
@@ -44,7 +39,7 @@ async function failTravel(
 export async function checkTravelReport(
   tx: Transaction,
   gate: GateRow,
-  { state, openingPct }: PositionReport,
+  { state, openingPct }: Pick<GateRow, 'state' | 'openingPct'>,
   nowMs: number,
 ): Promise<void> {
   if (state !== 'idle' || (gate.travelDeadlineAt === null && gate.travelError === null)) return;
