@@ -1,3 +1,4 @@
+import './timeZoneRules';
 import { setMaxListeners } from 'node:events';
 import fastify from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';

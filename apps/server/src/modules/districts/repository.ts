@@ -1,5 +1,5 @@
 import { idSchema, nameSchema, type Page, type PageQuery } from '@headgate/domain';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import * as z from 'zod';
 import { type Database, getSingleRow, type Transaction } from '../../db/client';
 import { createKeyset } from '../../db/pagination';
@@ -61,12 +61,4 @@ export async function updateDistrictRow(
   values: Partial<DistrictRow>,
 ): Promise<DistrictRow> {
   return getSingleRow(await tx.update(districts).set(values).where(eq(districts.id, id)).returning());
-}
-
-/** Returns PostgreSQL's spelling of `timeZone`, or undefined if its time zone data lacks it. */
-export async function findTimeZoneName(db: Database, timeZone: string): Promise<string | undefined> {
-  const { rows } = await db.execute<{ name: string }>(
-    sql`SELECT name FROM pg_timezone_names WHERE lower(name) = lower(${timeZone})`,
-  );
-  return rows[0]?.name;
 }

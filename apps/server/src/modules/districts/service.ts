@@ -10,7 +10,6 @@ import {
   type User,
 } from '@headgate/domain';
 import type { ServerContext } from '../../context';
-import type { Database } from '../../db/client';
 import { mapPage } from '../../db/pagination';
 import { createFieldError } from '../../errors';
 import { runQueuedRebuilds } from '../statistics/rebuild';
@@ -23,12 +22,6 @@ function toDistrict(row: repository.DistrictRow, nowMs: number): District {
 
 function getAccessibleIds(user: User): string[] | undefined {
   return user.role === 'admin' ? undefined : user.districtIds;
-}
-
-async function resolveTimeZone(db: Database, timeZone: string): Promise<string> {
-  const name = await repository.findTimeZoneName(db, timeZone);
-  if (!name) throw createFieldError('timeZone', 'The database does not know this time zone');
-  return name;
 }
 
 export async function listUserDistricts({ db, clock }: ServerContext, user: User): Promise<District[]> {
@@ -53,7 +46,6 @@ export async function createDistrict(
 ): Promise<District> {
   const row = await repository.insertDistrict(db, {
     ...values,
-    timeZone: await resolveTimeZone(db, values.timeZone),
     feeRates: [{ effectiveMonth: null, feeRatePerM3 }],
   });
   return toDistrict(row, clock.now());
@@ -69,7 +61,7 @@ export async function updateDistrict(
     if (feeRateEffectiveMonth && !feeRatePerM3) throw createFieldError('feeRatePerM3', 'Enter the new rate');
     const previous = await repository.lockDistrict(tx, id);
     const nowMs = context.clock.now();
-    const timeZone = values.timeZone ? await resolveTimeZone(tx, values.timeZone) : previous.timeZone;
+    const timeZone = values.timeZone ?? previous.timeZone;
     const feeRates = feeRatePerM3
       ? addFeeRate(previous.feeRates, feeRateEffectiveMonth ?? toLocalMonth(nowMs, timeZone), feeRatePerM3)
       : previous.feeRates;

@@ -34,6 +34,21 @@ test('a 25-hour day holds 90,000 m³ at 1 m³/s', async ({ server }) => {
   });
 });
 
+test('days follow the app’s time zone rules, by which Alberta stays on UTC−6 in winter', async ({
+  server,
+}) => {
+  const district = await server.addDistrict({ timeZone: 'america/edmonton' });
+  expect(district.timeZone).toBe('America/Edmonton');
+  await sendReadings(
+    await district.addStation(),
+    '2027-01-31T23:55-06:00',
+    '2027-02-01T00:05-06:00',
+    { flowM3s: 1 },
+    10,
+  );
+  expect(listVolumes(await getUsage(district, '2027'))).toEqual({ '2027-01': 300, '2027-02': 300 });
+});
+
 test('30 minutes count, a longer gap does not, and a late reading closes it', async ({
   district,
   station,
