@@ -40,6 +40,51 @@ test('only an administrator is admitted, at the requested page, and signing out 
   expect(await listSessions()).toEqual([{ user_id: district.lead.user.id }]);
 });
 
+test('a form keeps its input through an expired session, for the same administrator only', async ({
+  server,
+  district,
+  adminConsole,
+}) => {
+  const { page } = adminConsole;
+  const { user: deputy } = await district.addUser('admin');
+  async function saveWithExpiredSession() {
+    // Expires with the request, so that no poll notices it first.
+    await page.route(
+      /\/stations(\/[\w-]+)?$/,
+      (route) => server.query('DELETE FROM sessions').then(() => route.continue()),
+      { times: 1 },
+    );
+    await adminConsole.pressDialogButton('Save station');
+    await expect(adminConsole.getText(/^Your session has ended/)).toBeVisible();
+    await expect(adminConsole.dialog.or(page.getByRole('navigation'))).toHaveCount(0);
+  }
+
+  await adminConsole.signIn();
+  await adminConsole.pressButton('Add station');
+  await adminConsole.fillForm({ Name: 'Bypass', Latitude: '-33,87', Longitude: '151,21' });
+  await saveWithExpiredSession();
+  await adminConsole.signIn();
+  await expect(page.getByRole('alert')).toContainText('nothing was changed');
+  await adminConsole.completeDialog('Save station');
+  expect(await server.query('SELECT name, lat, lng FROM stations')).toEqual([
+    { name: 'Bypass', lat: -33.87, lng: 151.21 },
+  ]);
+
+  await adminConsole.pressButton('Add gate');
+  await adminConsole.fillForm({ Name: 'Unsaved' });
+  await page.evaluate(() => history.back());
+  await adminConsole.completeDialog('Discard');
+  await expect(page).toHaveTitle(/^Alder Valley/);
+  await page.goForward();
+
+  await adminConsole.pressButton('Edit station');
+  await adminConsole.fillForm({ Name: 'Unsaved' });
+  await saveWithExpiredSession();
+  await adminConsole.signIn(deputy);
+  await expect(page).toHaveTitle(/^Bypass/);
+  await expect(adminConsole.getInput('Name')).toHaveCount(0);
+});
+
 test('an administrator who gives up the role is signed out', async ({ district, adminConsole }) => {
   const { user } = await district.addUser('admin', { displayName: 'Deputy' });
   await adminConsole.signIn({ path: '/users', email: user.email });

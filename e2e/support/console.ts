@@ -15,7 +15,7 @@ export function createAdminConsole(page, serverUrl) {
     getText: (text) => page.getByText(text, { exact: typeof text === 'string' }),
     getInput: (name) => page.getByLabel(name, { exact: true }).and(page.locator('input')),
     readCode: (name) => getByName(dialog, 'group', name).locator('pre').textContent(),
-    pressButton: (name) => getByName(page.locator('#root'), 'button', name).click(),
+    pressButton: (name) => getByName(page, 'button', name).click(),
     pressDialogButton: (name) => getByName(dialog, 'button', name).click(),
     pressLink: (name) => getByName(page, 'link', name).click(),
     pressMenuItem: (name) => getByName(page, 'menuitem', name).click(),

@@ -1,17 +1,10 @@
-import {
-  type Camera,
-  compareByName,
-  type Gate,
-  type Profile,
-  type Station,
-  type User,
-} from '@headgate/domain';
+import { type Camera, compareByName, type Gate, type Station, type User } from '@headgate/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useDistrict } from '@/contexts/SessionContext';
-import { fetchProfile } from '@/services/accountApi';
+import { fetchSession } from '@/services/accountApi';
 import { getCameraApi, getGateApi, getStationApi, userApi } from '@/services/resourceApi';
-import { PROFILE_QUERY_KEY } from '@/services/session';
+import { type Session, SESSION_QUERY_KEY } from '@/services/session';
 
 export type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'dataUpdatedAt'>;
 
@@ -21,9 +14,9 @@ export interface Inventory {
   cameras: Camera[];
 }
 
-/** The data is null while no administrator is signed in. */
-export function useProfileQuery(): QueryState<Profile | null> {
-  return useQuery({ queryKey: [PROFILE_QUERY_KEY], queryFn: fetchProfile });
+/** The data is null before a sign-in and after a sign-out. */
+export function useSessionQuery(): QueryState<Session | null> {
+  return useQuery({ queryKey: [SESSION_QUERY_KEY], queryFn: fetchSession });
 }
 
 export function useStations(options?: { refetchInterval: number }): QueryState<Station[]> {

@@ -15,7 +15,7 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { Quantity } from '@/components/ui/Quantity';
 import { QueryView } from '@/components/ui/QueryView';
 import { useProfile } from '@/contexts/SessionContext';
-import { useProfileQuery } from '@/hooks/useResources';
+import { useSessionQuery } from '@/hooks/useResources';
 
 function describeNextRate({ feeRates, timeZone }: District): string {
   const rate = feeRates.find(({ effectiveMonth }) => (effectiveMonth ?? '') > getCurrentMonth(timeZone));
@@ -63,7 +63,7 @@ export function DistrictsPage(): ReactNode {
       <PageHeader overline="All districts" title="Districts">
         {districts.length > 0 && addButton}
       </PageHeader>
-      <QueryView query={useProfileQuery()} skeletonHeights={TABLE_SKELETON_HEIGHTS}>
+      <QueryView query={useSessionQuery()} skeletonHeights={TABLE_SKELETON_HEIGHTS}>
         {() => (
           <DataTable
             noun="district"

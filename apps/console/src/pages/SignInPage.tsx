@@ -12,11 +12,11 @@ import { Notice } from '@/components/ui/Notice';
 import { signIn } from '@/services/accountApi';
 import { getErrorBody } from '@/services/apiClient';
 
-export function SignInPage(): ReactNode {
+export function SignInPage({ expiredSessionEmail }: { expiredSessionEmail?: string }): ReactNode {
   useDocumentTitle('Sign in · Headgate');
   const form = useForm({
     resolver: zodResolver(credentialsSchema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: expiredSessionEmail ?? '', password: '' },
   });
   const { errors, isSubmitting } = form.formState;
 
@@ -43,6 +43,9 @@ export function SignInPage(): ReactNode {
               Set up districts, stations, gates, cameras and users.
             </Text>
           </div>
+          {expiredSessionEmail && (
+            <Notice tone="primary">Your session has ended. Sign in to continue where you left off.</Notice>
+          )}
           <TextField
             control={form.control}
             name="email"
@@ -50,12 +53,14 @@ export function SignInPage(): ReactNode {
             inputMode="email"
             autoComplete="username"
             autoCapitalize="none"
+            autoFocus={!expiredSessionEmail}
           />
           <PasswordField
             control={form.control}
             name="password"
             label="Password"
             autoComplete="current-password"
+            autoFocus={Boolean(expiredSessionEmail)}
           />
           {errors.root && <Notice tone="danger">{errors.root.message}</Notice>}
           <Button type="submit" size="lg" mt="xs" loading={isSubmitting}>

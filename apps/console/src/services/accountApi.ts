@@ -6,28 +6,34 @@ import {
   type Profile,
 } from '@headgate/domain';
 import { api } from './apiClient';
-import { queryClient } from './queryClient';
-import { clearSession, getToken, PROFILE_QUERY_KEY, storeToken } from './session';
+import { endSession, getSession, getToken, type Session, setSession, storeToken } from './session';
 
 /** Signs this browser out even if the server cannot be reached to revoke the token. */
 export async function signOut(): Promise<void> {
-  await api.post('/auth/logout').then(clearSession, clearSession);
+  await Promise.allSettled([api.post('/auth/logout')]);
+  endSession('signOut');
 }
 
-/** Returns null unless an administrator is signed in. Any other user's session is revoked. */
-export async function fetchProfile(): Promise<Profile | null> {
-  if (!getToken()) return null;
+/** Returns null unless an administrator has signed in. Any other user's session is revoked. */
+export async function fetchSession(): Promise<Session | null> {
+  if (!getToken()) {
+    // Another tab may have removed the token.
+    endSession('expiry');
+    return getSession();
+  }
   const { data: profile } = await api.get<Profile>('/me');
   if (!hasPermission(profile.role, 'system:administer')) await signOut();
-  return getToken() ? profile : null;
+  return getToken() ? { profile, isExpired: false } : getSession();
 }
 
 export async function signIn(credentials: Credentials): Promise<void> {
-  storeToken((await api.post<LoginResult>('/auth/login', credentials)).data.token);
-  const profile = await fetchProfile();
-  if (!profile)
+  const { token, user, districts } = (await api.post<LoginResult>('/auth/login', credentials)).data;
+  if (!hasPermission(user.role, 'system:administer')) {
+    await api.post('/auth/logout', undefined, { headers: { Authorization: `Bearer ${token}` } });
     throw new Error('The console is for administrators. Your account works in the Headgate phone app.');
-  queryClient.setQueryData([PROFILE_QUERY_KEY], profile);
+  }
+  storeToken(token);
+  setSession({ profile: { ...user, districts }, isExpired: false });
 }
 
 export async function changePassword(change: PasswordChange): Promise<void> {

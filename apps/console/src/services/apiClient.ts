@@ -5,8 +5,8 @@ import {
   SECOND_MS,
   SERVER_TIME_HEADER,
 } from '@headgate/domain';
-import axios from 'axios';
-import { clearSession, getToken } from './session';
+import axios, { type AxiosError } from 'axios';
+import { endSession, getToken } from './session';
 
 let clockOffsetMs = 0;
 
@@ -23,9 +23,16 @@ export function getErrorBody(error: unknown): ErrorBody | undefined {
   return axios.isAxiosError(error) ? errorBodySchema.safeParse(error.response?.data).data : undefined;
 }
 
+function describeRequestError(error: AxiosError): string {
+  if (!error.response) return 'The server cannot be reached. Check your connection and try again.';
+  // The user reads this after signing in again.
+  if (error.status === 401) return 'Your session had ended, so nothing was changed. Try again.';
+  return describeErrorBody(getErrorBody(error) ?? { code: 'SERVICE_UNAVAILABLE', message: error.message });
+}
+
 api.interceptors.request.use((config) => {
   const token = getToken();
-  if (token) config.headers.setAuthorization(`Bearer ${token}`);
+  if (token) config.headers.Authorization ??= `Bearer ${token}`;
   return config;
 });
 
@@ -37,11 +44,10 @@ api.interceptors.response.use(
   },
   (error: unknown) => {
     if (!axios.isAxiosError(error)) throw error;
-    const hasCurrentToken = error.config?.headers.Authorization === `Bearer ${getToken()}`;
-    if (error.status === 401 && hasCurrentToken) clearSession();
-    error.message = error.response
-      ? describeErrorBody(getErrorBody(error) ?? { code: 'SERVICE_UNAVAILABLE', message: error.message })
-      : 'The server cannot be reached. Check your connection and try again.';
+    const token = getToken();
+    const hasNewerToken = token !== null && error.config?.headers.Authorization !== `Bearer ${token}`;
+    if (error.status === 401 && !hasNewerToken) endSession('expiry');
+    error.message = describeRequestError(error);
     throw error;
   },
 );

@@ -1,8 +1,15 @@
+import type { Profile } from '@headgate/domain';
 import { queryClient } from './queryClient';
 
 const TOKEN_KEY = 'headgate.console.token';
 
-export const PROFILE_QUERY_KEY = 'profile';
+export const SESSION_QUERY_KEY = 'session';
+
+export interface Session {
+  profile: Profile;
+  /** True if the session ended without a sign-out in this tab. */
+  isExpired: boolean;
+}
 
 export function getToken(): string | null {
   return localStorage.getItem(TOKEN_KEY);
@@ -12,9 +19,18 @@ export function storeToken(token: string): void {
   localStorage.setItem(TOKEN_KEY, token);
 }
 
-/** Removes the token and every cached response, which shows the sign-in page. */
-export function clearSession(): void {
+export function getSession(): Session | null {
+  return queryClient.getQueryData<Session>([SESSION_QUERY_KEY]) ?? null;
+}
+
+export function setSession(session: Session | null): void {
+  queryClient.setQueryData([SESSION_QUERY_KEY], session);
+}
+
+/** Removes the token and the cached lists, and shows the sign-in page. */
+export function endSession(cause: 'signOut' | 'expiry'): void {
+  const session = getSession();
   localStorage.removeItem(TOKEN_KEY);
-  queryClient.setQueryData([PROFILE_QUERY_KEY], null);
-  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== PROFILE_QUERY_KEY });
+  setSession(session && cause === 'expiry' ? { ...session, isExpired: true } : null);
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== SESSION_QUERY_KEY });
 }

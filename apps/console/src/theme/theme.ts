@@ -19,11 +19,15 @@ import {
   Menu,
   MultiSelect,
   Pagination,
+  Portal,
   rem,
   Select,
   Switch,
 } from '@mantine/core';
 import classes from './controls.module.css';
+
+/** The element that holds dialogs and menus. It lies inside the layout, so they are hidden with it. */
+export const PORTAL_TARGET_ID = 'overlays';
 
 const tones: readonly Tone[] = ['primary', 'success', 'warning', 'danger', 'neutral'];
 const comboboxClasses = { dropdown: classes.dropdown, options: classes.options, option: classes.option };
@@ -62,6 +66,7 @@ export const theme = createTheme({
     }),
     MultiSelect: MultiSelect.extend({ classNames: { ...comboboxClasses, pill: classes.pill } }),
     Pagination: Pagination.extend({ classNames: { control: classes.pageButton } }),
+    Portal: Portal.extend({ defaultProps: { target: `#${PORTAL_TARGET_ID}` } }),
     Select: Select.extend({ classNames: comboboxClasses }),
     Switch: Switch.extend({
       defaultProps: { size: 'lg', labelPosition: 'left', withThumbIndicator: false },

@@ -1,10 +1,9 @@
 import { Button, Text } from '@mantine/core';
-import { useWindowEvent } from '@mantine/hooks';
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
-import { useBlocker } from 'react-router';
 import { Dialog, type DialogProps } from '@/components/ui/Dialog';
+import { useNavigationBlocker } from '@/contexts/BlockerContext';
 import { useDialogs } from '@/contexts/DialogContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { submitForm } from './submitForm';
@@ -36,8 +35,7 @@ export function FormDialog<Values extends FieldValues, Output, Result>({
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const [isCloseRequested, setIsCloseRequested] = useState(false);
   // The page's links are behind the dialog, which leaves the browser's Back and Forward.
-  const blocker = useBlocker(({ historyAction }) => isDirty && historyAction === 'POP');
-  useWindowEvent('beforeunload', (event) => isDirty && event.preventDefault());
+  const blocker = useNavigationBlocker(isDirty);
   const isConfirmingDiscard = isCloseRequested || blocker.state === 'blocked';
   const requestClose = isDirty ? () => setIsCloseRequested(true) : closeDialog;
 

@@ -5,6 +5,7 @@ import { DialogProvider } from '@/contexts/DialogContext';
 import { DistrictProvider } from '@/contexts/SessionContext';
 import { useSelectedDistrict } from '@/hooks/useSelectedDistrict';
 import { NotFoundPage } from '@/pages/NotFoundPage';
+import { PORTAL_TARGET_ID } from '@/theme/theme';
 import { AccountMenu } from './AccountMenu';
 import { DistrictMenu } from './DistrictMenu';
 import classes from './layout.module.css';
@@ -17,27 +18,30 @@ export function ConsoleLayout(): ReactNode {
   const district = useSelectedDistrict();
   const mainRef = useRef<HTMLElement>(null);
   return (
-    <div className={classes.shell}>
-      <header className={classes.sidebar}>
-        <Button className={classes.skipLink} pos="fixed" top={8} onClick={() => mainRef.current?.focus()}>
-          Skip to content
-        </Button>
-        <Logo />
-        {district && <DistrictMenu district={district} />}
-        <NavigationLinks districtId={district?.id} />
-        <DialogProvider>
-          <AccountMenu />
-        </DialogProvider>
-      </header>
-      <main ref={mainRef} tabIndex={-1} className={classes.main}>
-        <DistrictProvider value={district ?? null}>
-          {/* The key closes a dialog when its page is left. */}
-          <DialogProvider key={pathname}>
-            {districtId && districtId !== district?.id ? <NotFoundPage /> : <Outlet />}
+    <>
+      <div className={classes.shell}>
+        <header className={classes.sidebar}>
+          <Button className={classes.skipLink} pos="fixed" top={8} onClick={() => mainRef.current?.focus()}>
+            Skip to content
+          </Button>
+          <Logo />
+          {district && <DistrictMenu district={district} />}
+          <NavigationLinks districtId={district?.id} />
+          <DialogProvider>
+            <AccountMenu />
           </DialogProvider>
-        </DistrictProvider>
-      </main>
+        </header>
+        <main ref={mainRef} tabIndex={-1} className={classes.main}>
+          <DistrictProvider value={district ?? null}>
+            {/* The key closes a dialog when its page is left. */}
+            <DialogProvider key={pathname}>
+              {districtId && districtId !== district?.id ? <NotFoundPage /> : <Outlet />}
+            </DialogProvider>
+          </DistrictProvider>
+        </main>
+      </div>
+      <div id={PORTAL_TARGET_ID} />
       <ScrollRestoration />
-    </div>
+    </>
   );
 }
