@@ -68,6 +68,7 @@ test('the production build goes from an empty database to a lead operating a gat
   await adminConsole.completeDialog('Create key');
   await expect(adminConsole.getText(/at least every 15 minutes/)).toBeVisible();
   await page.keyboard.press('Escape');
+  await page.evaluate(() => history.back());
   const device = createApiClient(() => server.url, await copyCode('Device key'));
   const example = await copyCode('Example request');
   expect(await sendCurlRequest(example.replace('"flowM3s":0', '"flowM3s":2.16'))).toMatchObject({

@@ -5,18 +5,20 @@ import type { ReactNode } from 'react';
 import { CodeBlock } from '@/components/ui/CodeBlock';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
+import { useNavigationBlocker } from '@/contexts/BlockerContext';
 import { useDialogs } from '@/contexts/DialogContext';
 import { useStations } from '@/hooks/useResources';
 import { buildReadingExample } from '@/utils/curlExamples';
 
 interface LoggerDialogProps {
   station: Station;
-  /** A key that was just issued. Escape and a click outside then do not close the dialog. */
+  /** A key that was just issued. Escape, Back and a click outside then do not close the dialog. */
   deviceKey?: string;
 }
 
 export function LoggerDialog({ station, deviceKey }: LoggerDialogProps): ReactNode {
   const { closeDialog } = useDialogs();
+  useNavigationBlocker(deviceKey !== undefined);
   const { lastReadingAt } =
     useStations({ refetchInterval: 2 * SECOND_MS }).data?.find(({ id }) => id === station.id) ?? station;
   return (
