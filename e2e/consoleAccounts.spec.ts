@@ -120,7 +120,8 @@ test('a user is created, given a role and districts, reset and deactivated', asy
   expect(await getLoginStatus('first-password')).toBe(200);
 
   await adminConsole.pressButton('Ditch Rider');
-  await adminConsole.selectOption('Districts', 'Birch Flats');
+  await adminConsole.fillForm({ Districts: 'birch' });
+  await adminConsole.page.keyboard.press('Enter');
   await adminConsole.page.keyboard.press('Escape');
   await adminConsole.selectRadio(/^Inspector /);
   await adminConsole.completeDialog('Save user');
@@ -152,8 +153,10 @@ test('a fee rate applies from its month, and editing the district leaves the rat
   await expect(adminConsole.dialog).toContainText('Applies from 1 July 2027.');
   await adminConsole.selectOption('From month', 'June');
   await expect(adminConsole.dialog).toContainText('changes the fees of months that have already ended');
-  await adminConsole.selectOption('From month', 'September');
-  await adminConsole.fillForm({ 'New rate': '1,200' });
+  await adminConsole.fillForm({ 'New rate': '9', 'From month': 'ma' });
+  await adminConsole.page.keyboard.press('Enter');
+  await adminConsole.fillForm({ 'From month': 'sep', 'New rate': '1,200' });
+  await expect(adminConsole.dialog).toContainText('Applies from 1 September 2027.');
   await adminConsole.pressDialogButton('Save rate');
   await adminConsole.expectFieldError('New rate', /The comma is ambiguous/);
   await adminConsole.fillForm({ 'New rate': '0,12' });
