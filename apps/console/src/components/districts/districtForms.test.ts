@@ -24,3 +24,9 @@ test.each([
 ])('the typed rate "%s" is refused with "%s"', (text, message) => {
   expect(parseRate(text).error.issues[0].message).toContain(message);
 });
+
+test('a currency code is accepted in any case, and a three-letter name is refused', () => {
+  const { currency } = districtFormSchema.shape;
+  expect(currency.parse(' jpy ')).toBe('JPY');
+  expect(currency.safeParse('yen').error.issues[0].message).toBe('Choose a currency from the list');
+});

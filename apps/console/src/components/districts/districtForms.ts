@@ -1,5 +1,6 @@
 import { districtCreateSchema, parseDecimal } from '@headgate/domain';
 import * as z from 'zod';
+import { currencyCodes } from '../../utils/locale';
 
 /** Accepts a decimal comma, and keeps the typed number of decimals: `0,10` becomes `0.10`. */
 const feeRateTextSchema = z
@@ -11,7 +12,17 @@ const feeRateTextSchema = z
   })
   .pipe(districtCreateSchema.shape.feeRatePerM3);
 
-export const districtFormSchema = districtCreateSchema.extend({ feeRatePerM3: feeRateTextSchema });
+/** The field also searches by name, and a name such as `yen` has the format of a code. */
+const currencyTextSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .refine((code) => currencyCodes.includes(code), 'Choose a currency from the list');
+
+export const districtFormSchema = districtCreateSchema.extend({
+  feeRatePerM3: feeRateTextSchema,
+  currency: currencyTextSchema,
+});
 
 export const feeRateFormSchema = z
   .object({ feeRatePerM3: feeRateTextSchema, year: z.string(), month: z.string() })
