@@ -176,6 +176,10 @@ test('a fee rate applies from its month, and editing the district leaves the rat
   });
 
   await adminConsole.pressButton('Remove the rate from September 2027');
+  await server.admin.patch(district.path, { feeRatePerM3: '0.11' });
   await adminConsole.completeDialog('Remove rate');
-  expect((await loadDistrict()).feeRates).toEqual(district.feeRates);
+  expect((await loadDistrict()).feeRates).toEqual([
+    ...district.feeRates,
+    { effectiveMonth: '2027-07', feeRatePerM3: '0.11' },
+  ]);
 });

@@ -3,7 +3,7 @@ import { Building2, Pencil, Receipt } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { DistrictDialog } from '@/components/districts/DistrictDialog';
 import { FeeRateDialog } from '@/components/districts/FeeRateDialog';
-import { formatMonth, getCurrentMonth } from '@/components/districts/months';
+import { formatMonth, getCurrentMonth, listLaterRates } from '@/components/districts/months';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { DataTable, TABLE_SKELETON_HEIGHTS } from '@/components/table/DataTable';
 import { RowTitle } from '@/components/table/RowTitle';
@@ -18,10 +18,8 @@ import { useProfile } from '@/contexts/SessionContext';
 import { useSessionQuery } from '@/hooks/useResources';
 
 function describeNextRate({ feeRates, timeZone }: District): string {
-  const rate = feeRates.find(({ effectiveMonth }) => (effectiveMonth ?? '') > getCurrentMonth(timeZone));
-  return rate?.effectiveMonth
-    ? `${rate.feeRatePerM3} from ${formatMonth(rate.effectiveMonth)}`
-    : 'None planned';
+  const [rate] = listLaterRates(feeRates, getCurrentMonth(timeZone));
+  return rate ? `${rate.feeRatePerM3} from ${formatMonth(rate.effectiveMonth)}` : 'None planned';
 }
 
 const columns: [Column<District>, ...Column<District>[]] = [

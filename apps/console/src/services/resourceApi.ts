@@ -6,6 +6,7 @@ import {
   type DistrictUpdate,
   type Gate,
   type GateUpdate,
+  getFeeRate,
   MINUTE_MS,
   type Page,
   type Station,
@@ -62,6 +63,19 @@ export function getGateApi(districtId: string): ResourceApi<Gate, GateUpdate> {
 
 export function getCameraApi(districtId: string): ResourceApi<Camera, CameraUpdate> {
   return createResourceApi(`/districts/${districtId}/cameras`);
+}
+
+/**
+ * Removes the change in `month` by repeating the rate before it, which the server does not store. That rate
+ * is read again, because sending an outdated one would add a change.
+ */
+export async function removeFeeRate(district: District, month: string): Promise<District> {
+  const { feeRates } = (await districtApi.listAll()).find(({ id }) => id === district.id) ?? district;
+  const otherRates = feeRates.filter(({ effectiveMonth }) => effectiveMonth !== month);
+  return districtApi.update(district.id, {
+    feeRatePerM3: getFeeRate(otherRates, month),
+    feeRateEffectiveMonth: month,
+  });
 }
 
 export async function issueDeviceKey({ districtId, id }: Station): Promise<string> {

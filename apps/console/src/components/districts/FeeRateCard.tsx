@@ -9,18 +9,15 @@ import { DialogButton } from '@/components/ui/DialogButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Quantity } from '@/components/ui/Quantity';
 import { useDialogs } from '@/contexts/DialogContext';
-import { districtApi } from '@/services/resourceApi';
+import { removeFeeRate } from '@/services/resourceApi';
 import { FeeRateDialog } from './FeeRateDialog';
-import { formatMonth, getCurrentMonth } from './months';
+import { formatMonth, getCurrentMonth, listLaterRates } from './months';
 
 export function FeeRateCard({ district }: { district: District }): ReactNode {
   const { openDialog } = useDialogs();
-  const { id, feeRates, currency, timeZone } = district;
-  const currentIndex = feeRates.findLastIndex(
-    ({ effectiveMonth }) => (effectiveMonth ?? '') <= getCurrentMonth(timeZone),
-  );
+  const { feeRates, currency, timeZone } = district;
+  const currentIndex = feeRates.length - 1 - listLaterRates(feeRates, getCurrentMonth(timeZone)).length;
 
-  /** The server drops a change that repeats the rate before it. */
   function renderRemoveButton(month: string, { feeRatePerM3 }: FeeRate): ReactNode {
     const label = `Remove the rate from ${formatMonth(month)}`;
     const dialog = (
@@ -30,7 +27,7 @@ export function FeeRateCard({ district }: { district: District }): ReactNode {
         retentionMessage="All other rates and all past fees are kept."
         confirmLabel="Remove rate"
         successMessage="Planned rate removed"
-        onConfirm={() => districtApi.update(id, { feeRatePerM3, feeRateEffectiveMonth: month })}
+        onConfirm={() => removeFeeRate(district, month)}
       />
     );
     return (

@@ -10,7 +10,7 @@ import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/ui/Notice';
 import { districtApi } from '@/services/resourceApi';
 import { feeRateFormSchema } from './districtForms';
-import { formatMonth, getCurrentMonth } from './months';
+import { formatMonth, getCurrentMonth, listLaterRates } from './months';
 
 const monthOptions = range(1, 12).map((monthNumber) => {
   const value = String(monthNumber).padStart(2, '0');
@@ -30,9 +30,7 @@ export function FeeRateDialog({ district }: { district: District }): ReactNode {
   });
   const { control } = form;
   const startMonth = useWatch({ control, name: ['year', 'month'] }).join('-');
-  const endMonth = district.feeRates.find(
-    ({ effectiveMonth }) => (effectiveMonth ?? '') > startMonth,
-  )?.effectiveMonth;
+  const endMonth = listLaterRates(district.feeRates, startMonth)[0]?.effectiveMonth;
   const isBackdated = startMonth < currentMonth;
   const unit = `${district.currency} per m³`;
 

@@ -1,4 +1,4 @@
-import { formatLocalDate, toLocalDate } from '@headgate/domain';
+import { type FeeRate, formatLocalDate, toLocalDate } from '@headgate/domain';
 import { getServerTimeMs } from '@/services/apiClient';
 
 /** Returns `YYYY-MM` by the server's clock. */
@@ -8,4 +8,11 @@ export function getCurrentMonth(timeZone: string): string {
 
 export function formatMonth(month: string): string {
   return formatLocalDate(`${month}-01`, 'MMMM yyyy');
+}
+
+/** Returns the changes in `feeRates` that take effect after `month`, earliest first. */
+export function listLaterRates(feeRates: FeeRate[], month: string): (FeeRate & { effectiveMonth: string })[] {
+  return feeRates.flatMap(({ effectiveMonth, feeRatePerM3 }) =>
+    effectiveMonth !== null && effectiveMonth > month ? { effectiveMonth, feeRatePerM3 } : [],
+  );
 }
