@@ -24,6 +24,8 @@ test('only an administrator is admitted, at the requested page, and signing out 
   await adminConsole.runRowAction('District Admin', 'Deactivate');
   await adminConsole.pressDialogButton('Deactivate');
   await expect(page.getByRole('alert')).toHaveText('There must be at least one active administrator.');
+  await page.keyboard.press('Tab');
+  await expect(adminConsole.dialog.getByRole('button', { name: 'Cancel' })).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(page.getByRole('button', { name: 'Actions for District Admin' })).toBeFocused();
 

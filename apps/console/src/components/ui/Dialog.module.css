@@ -42,6 +42,7 @@
   display: grid;
   gap: 0.75rem;
   padding: 0.75rem var(--padding) var(--padding);
+  outline: none;
 }
 
 .buttons {

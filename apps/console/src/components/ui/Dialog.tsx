@@ -1,5 +1,5 @@
 import { Modal, Text } from '@mantine/core';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 import classes from './Dialog.module.css';
 import { Notice } from './Notice';
 
@@ -29,6 +29,12 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   const { overlay, inner, content } = classes;
+  const footerRef = useRef<HTMLDivElement>(null);
+  // A loading button is disabled and loses the focus, after which Tab would leave the dialog.
+  useEffect(() => {
+    if (errorMessage) footerRef.current?.focus();
+  }, [errorMessage]);
+
   return (
     <Modal.Root
       opened
@@ -59,7 +65,7 @@ export function Dialog({
             )}
           </div>
           <Modal.Body className={classes.body}>{children}</Modal.Body>
-          <div className={classes.footer}>
+          <div ref={footerRef} tabIndex={-1} className={classes.footer}>
             {errorMessage && <Notice tone="danger">{errorMessage}</Notice>}
             <div className={classes.buttons}>{buttons}</div>
           </div>

@@ -13,11 +13,17 @@ const roleDescriptions: Record<Role, string> = {
 };
 
 export function RoleField<Values extends FieldValues, Output>(props: FieldProps<Values, Output>): ReactNode {
+  const fieldProps = useFieldProps(props);
   return (
-    <Radio.Group {...useFieldProps(props)}>
+    <Radio.Group {...fieldProps}>
       <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="xs">
         {roles.map((role) => (
-          <Radio.Card key={role} value={role} className={classes.card}>
+          <Radio.Card
+            key={role}
+            value={role}
+            tabIndex={role === fieldProps.value ? 0 : -1}
+            className={classes.card}
+          >
             <Radio.Indicator className={classes.indicator} iconColor="var(--primaryText)" />
             <div>
               <Text fz={14.5} fw={600}>
