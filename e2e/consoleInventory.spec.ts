@@ -84,6 +84,12 @@ test('replacing a key and deleting a station confirm, say what is kept and name 
   await expect(adminConsole.getText(/add its station first/)).toBeVisible();
   await adminConsole.openPath(station.path);
   await expect(adminConsole.getText('Nothing at this address')).toBeVisible();
+
+  await adminConsole.page.route('**/gates?*', (route) => route.abort());
+  await adminConsole.page.reload();
+  await expect(adminConsole.getText('Could not load')).toBeVisible();
+  await adminConsole.pressLink('Back to stations');
+  await expect(adminConsole.getText('No stations yet')).toBeVisible();
 });
 
 test('a camera keeps its ONVIF settings until they are replaced', async ({

@@ -13,53 +13,58 @@ import { StationEquipment } from '@/components/stations/StationEquipment';
 import { DialogButton } from '@/components/ui/DialogButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { useDistrict } from '@/contexts/SessionContext';
-import { type Inventory, useInventory } from '@/hooks/useResources';
+import { useInventory } from '@/hooks/useResources';
 import { NotFoundPage } from './NotFoundPage';
 
 export function StationPage(): ReactNode {
   const navigate = useNavigate();
   const district = useDistrict();
   const { stationId } = useParams();
+  const query = useInventory();
+  const station = query.data?.stations.find(({ id }) => id === stationId);
+  if (query.data && !station) return <NotFoundPage />;
 
-  function renderContent({ stations, gates, cameras }: Inventory): ReactNode {
-    const station = stations.find(({ id }) => id === stationId);
-    if (!station) return <NotFoundPage />;
-    const openList = (): unknown => navigate('..', { relative: 'path', replace: true });
-    return (
-      <>
-        <PageHeader
-          overline={`${stationKindLabels[station.kind]} · ${station.lat}, ${station.lng}`}
-          title={station.name}
-          backLabel="Back to stations"
-        >
-          <DialogButton
-            label="Edit station"
-            icon={Pencil}
-            variant="secondary"
-            dialog={<StationDialog station={station} />}
-          />
-          <DialogButton
-            label="Delete"
-            icon={Trash2}
-            variant="danger"
-            dialog={<DeleteStationDialog station={station} onSuccess={openList} />}
-          />
-        </PageHeader>
-        <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="sm">
-          <Stack gap="sm">
-            <LatestReadingCard station={station} />
-            <DeviceKeyCard station={station} />
-          </Stack>
-          <StationMap stations={stations} pin={station} />
-          <StationEquipment stationId={station.id} gates={gates} cameras={cameras} />
-        </SimpleGrid>
-      </>
-    );
-  }
-
+  const openList = (): unknown => navigate('..', { relative: 'path', replace: true });
   return (
-    <QueryView query={useInventory()} timeZone={district.timeZone} skeletonHeights={[56, 360, 140]}>
-      {renderContent}
-    </QueryView>
+    <>
+      <PageHeader
+        overline={
+          station ? `${stationKindLabels[station.kind]} · ${station.lat}, ${station.lng}` : district.name
+        }
+        title={station?.name ?? 'Station'}
+        backLabel="Back to stations"
+      >
+        {station && (
+          <>
+            <DialogButton
+              label="Edit station"
+              icon={Pencil}
+              variant="secondary"
+              dialog={<StationDialog station={station} />}
+            />
+            <DialogButton
+              label="Delete"
+              icon={Trash2}
+              variant="danger"
+              dialog={<DeleteStationDialog station={station} onSuccess={openList} />}
+            />
+          </>
+        )}
+      </PageHeader>
+      <QueryView query={query} timeZone={district.timeZone} skeletonHeights={[360, 140]}>
+        {({ stations, gates, cameras }) =>
+          station && (
+            <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="sm">
+              <Stack gap="sm">
+                <LatestReadingCard station={station} />
+                <DeviceKeyCard station={station} />
+              </Stack>
+              <StationMap stations={stations} pin={station} />
+              <StationEquipment stationId={station.id} gates={gates} cameras={cameras} />
+            </SimpleGrid>
+          )
+        }
+      </QueryView>
+    </>
   );
 }

@@ -1,5 +1,5 @@
-import { formatTime } from '@headgate/domain';
-import { Button, Skeleton, Stack, UnstyledButton } from '@mantine/core';
+import { formatShortTime } from '@headgate/domain';
+import { Box, Button, Skeleton, Stack, UnstyledButton } from '@mantine/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { CloudOff, WifiOff } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -39,9 +39,12 @@ export function QueryView<Data>({
     return (
       <>
         {error && (
-          <Notice tone="warning" icon={WifiOff} action={retryButton}>
-            Offline, data from {formatTime(getServerTimeMs(dataUpdatedAt), timeZone)}
-          </Notice>
+          <Box bg="var(--surface)" bdrs="var(--radius-notice)">
+            <Notice tone="warning" icon={WifiOff} action={retryButton}>
+              Offline, data from{' '}
+              {formatShortTime(getServerTimeMs(dataUpdatedAt), getServerTimeMs(), timeZone)}
+            </Notice>
+          </Box>
         )}
         {children(data)}
       </>
