@@ -41,7 +41,7 @@ export function OverviewPage(): ReactNode {
           ) : (
             <SetupChecklist {...setupState} />
           )}
-          <Stack gap="sm" mih={{ lg: 560 }}>
+          <Stack gap="sm" mih={{ lg: hasStations ? 560 : 0 }}>
             {hasStations && (
               <StationMap
                 stations={inventory.stations}

@@ -91,6 +91,7 @@
 
 .input {
   font-size: 0.90625rem;
+  text-overflow: ellipsis;
 
   &:focus-within {
     box-shadow: 0 0 0 1px var(--input-bd);

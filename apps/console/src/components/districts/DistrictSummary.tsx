@@ -8,14 +8,14 @@ import classes from './DistrictSummary.module.css';
 
 export function DistrictSummary({ stations, gates, cameras }: Inventory): ReactNode {
   const figures = [
-    { label: 'Stations', count: stations.length, path: 'stations' },
+    { label: stations.length === 1 ? 'Station' : 'Stations', count: stations.length, path: 'stations' },
     ...(['online', 'alarm', 'offline'] as const).map((status) => ({
       label: statusBadges[status].label,
       count: stations.filter((station) => station.status === status).length,
       path: `stations?filter=${statusBadges[status].label}`,
     })),
-    { label: 'Gates', count: gates.length, path: 'gates' },
-    { label: 'Cameras', count: cameras.length, path: 'cameras' },
+    { label: gates.length === 1 ? 'Gate' : 'Gates', count: gates.length, path: 'gates' },
+    { label: cameras.length === 1 ? 'Camera' : 'Cameras', count: cameras.length, path: 'cameras' },
   ];
   return (
     <section aria-label="Summary" className={classes.card}>

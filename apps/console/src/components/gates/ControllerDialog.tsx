@@ -1,4 +1,4 @@
-import type { Gate } from '@headgate/domain';
+import { COMMAND_TIMEOUT_MS, type Gate, SECOND_MS } from '@headgate/domain';
 import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { CodeBlock } from '@/components/ui/CodeBlock';
@@ -39,7 +39,7 @@ export function ControllerDialog({ gate }: { gate: Gate }): ReactNode {
       <CodeBlock
         label="Acknowledgement"
         text={examples.acknowledgement}
-        hint="A command that is not acknowledged within 60 seconds times out."
+        hint={`A command that is not acknowledged within ${COMMAND_TIMEOUT_MS / SECOND_MS} seconds times out.`}
       />
     </Dialog>
   );

@@ -150,7 +150,8 @@
     scroll-padding-bottom: 6rem;
   }
   .link {
-    flex: 1;
+    flex: auto;
+    min-width: var(--height-touchTarget);
     flex-direction: column;
     justify-content: center;
     gap: 0.125rem;

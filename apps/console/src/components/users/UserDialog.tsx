@@ -60,6 +60,7 @@ export function UserDialog({ user, defaultRole = 'viewer' }: { user?: User; defa
           control={control}
           name="districtIds"
           label="Districts"
+          description={district ? undefined : 'There are none yet. Add one under Districts first.'}
           options={profile.districts.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}
