@@ -33,7 +33,7 @@ export function PageHeader({
           <Title fz={{ base: 23, sm: 31 }}>{title}</Title>
         </div>
       </Group>
-      <Group gap="xs">{children}</Group>
+      {children && <Group gap="xs">{children}</Group>}
     </Group>
   );
 }

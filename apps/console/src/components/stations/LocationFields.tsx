@@ -46,7 +46,7 @@ export function LocationFields({
 
   return (
     <>
-      <Input.Wrapper description="Click the map, or paste both numbers into one field: 43.41, -114.25">
+      <Input.Wrapper description="Click the map, or paste both numbers into one field: 43.41,&nbsp;-114.25">
         <SimpleGrid cols={2} spacing="sm">
           <TextField {...pairHandlers} control={control} name="lat" label="Latitude" />
           <TextField {...pairHandlers} control={control} name="lng" label="Longitude" />

@@ -58,7 +58,7 @@
 
 .toast {
   position: fixed;
-  top: 1rem;
+  bottom: 1rem;
   left: 50%;
   z-index: var(--mantine-z-index-max);
   width: max-content;
@@ -71,6 +71,13 @@
   box-shadow: var(--floatingShadow);
   font-weight: 500;
   pointer-events: none;
+
+  /* The tab bar and a sheet's buttons occupy the bottom edge. */
+  @media (width < 62em) {
+    inset-block: 0.75rem auto;
+    min-width: calc(100% - 1.5rem);
+    min-height: var(--height-button);
+  }
 }
 
 .quantity {
