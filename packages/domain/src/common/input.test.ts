@@ -32,9 +32,12 @@ test.each([
   expect(parseCoordinatePair(text)).toEqual({ lat: 43.41, lng: -114.25 }),
 );
 
-test.each(['43,41', '43.41', '43.41, ', 'north, west'])('%j is not a coordinate pair', (text) => {
-  expect(parseCoordinatePair(text)).toBeNull();
-});
+test.each(['43,41', '43.41', '43.41, ', 'north, west', '43° 24.6', '-33 52.2', '43, 41'])(
+  '%j is not a coordinate pair',
+  (text) => {
+    expect(parseCoordinatePair(text)).toBeNull();
+  },
+);
 
 test('search ignores case, accents and word order', () => {
   expect(['Presa del Cañón', 'Canal 3'].filter(createSearchMatcher(' CANON presa'))).toEqual([

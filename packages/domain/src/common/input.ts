@@ -25,10 +25,12 @@ export const decimalTextSchema = z.string().transform((text, context): number | 
   return z.NEVER;
 });
 
-/** Parses a pasted pair such as `43.41, -114.25`. Returns null for other text, including `43,41`. */
+/** Parses a pasted pair such as `43.41, -114.25`. Returns null for other text, including `43,41` and `43° 24.6`. */
 export function parseCoordinatePair(text: string): Coordinates | null {
   const pair = text.trim().replace(/[()°]/g, '');
   const parts = pair.split(pair.includes('.') ? /\s*[,;]\s*|\s+/ : /\s*;\s*|,?\s+/);
+  // Whole degrees may be followed by their minutes or their decimals.
+  if (/^\D?\d+ \d/.test(parts.join(' '))) return null;
   const [lat, lng] = parts.map((part) => parseDecimal(part.replace(',', '.')).value);
   return parts.length === 2 && typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
 }

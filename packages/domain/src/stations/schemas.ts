@@ -83,9 +83,15 @@ export type StationCreate = z.infer<typeof stationCreateSchema>;
 export const stationUpdateSchema = stationCreateSchema.partial();
 export type StationUpdate = z.infer<typeof stationUpdateSchema>;
 
+const degreesTextSchema = z
+  .string()
+  .overwrite((text) => text.replace(/°\s*$/, ''))
+  .regex(/^[^°'′NSEW]*$/i, 'Use decimal degrees, such as -114.25')
+  .pipe(decimalTextSchema);
+
 export const coordinateFieldsSchema = z.object({
-  lat: decimalTextSchema.pipe(latitudeSchema),
-  lng: decimalTextSchema.pipe(longitudeSchema),
+  lat: degreesTextSchema.pipe(latitudeSchema),
+  lng: degreesTextSchema.pipe(longitudeSchema),
 });
 
 const stationFieldsSchema = stationCreateSchema.extend({
