@@ -38,8 +38,10 @@ test('an administrator moves a station on the map, adds a gate and deletes both'
   await expect(phone.map.getByText('East Lateral')).toBeVisible();
   await phone.map.locator('#root').click({ position: { x: 20, y: 20 } });
   await expect(phone.getInput('Latitude')).not.toHaveValue('43.38');
+  await district.admin.patch(station.path, { levelMax: 3 });
   await phone.pressButton('Save station');
   await expect.poll(async () => (await station.load()).lat).toBeGreaterThan(43.38);
+  expect(await station.load()).toMatchObject({ levelMax: 3 });
 
   await phone.pressButton('Add gate');
   await phone.getInput('Gate name').fill('Sluice');

@@ -9,6 +9,7 @@ import {
   getFeeRate,
   MINUTE_MS,
   type Page,
+  pickChangedFields,
   type Station,
   type StationUpdate,
   type TileMetadata,
@@ -20,7 +21,7 @@ import { api } from './apiClient';
 interface ResourceApi<Resource, Input> {
   listAll: () => Promise<Resource[]>;
   update: (id: string, input: Input) => Promise<Resource>;
-  /** With `original`, sends only the changed fields, so that a concurrent edit of the others is kept. */
+  /** With `original`, sends only the changed fields. */
   save: (input: Input, original?: Resource) => Promise<Resource>;
   remove: (id: string) => Promise<unknown>;
 }
@@ -38,12 +39,8 @@ function createResourceApi<Resource extends { id: string }, Input extends object
     update: updateFields,
     async save(input, original) {
       if (!original) return (await api.post<Resource>(path, input)).data;
-      const changedEntries = Object.entries(input).filter(
-        ([name, value]) => JSON.stringify(value) !== JSON.stringify(original[name as keyof Resource]),
-      );
-      return changedEntries.length > 0
-        ? updateFields(original.id, Object.fromEntries(changedEntries))
-        : original;
+      const changes = pickChangedFields(input, original);
+      return Object.keys(changes).length > 0 ? updateFields(original.id, changes) : original;
     },
     remove: (id) => api.delete(`${path}/${id}`),
   };

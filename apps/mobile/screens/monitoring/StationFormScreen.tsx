@@ -1,6 +1,7 @@
 import {
   getStationMetrics,
   metricDefinitions,
+  pickChangedFields,
   type Station,
   type StationCreate,
   stationFormSchema,
@@ -11,7 +12,7 @@ import {
 } from '@headgate/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { LocationFields, SIGNED_DECIMAL_KEYBOARD } from '@/components/stations/LocationFields';
 import { Button } from '@/components/ui/Button';
@@ -38,7 +39,7 @@ export function StationFormScreen({ route, navigation }: StackRouteProps<'Statio
   const queryClient = useQueryClient();
   const district = useDistrict();
   const stationId = route.params?.stationId;
-  const station = useStation(stationId).data ?? undefined;
+  const [station] = useState(useStation(stationId).data ?? undefined);
   const form = useForm<StationFormValues, unknown, StationCreate>({
     resolver: zodResolver(stationFormSchema),
     defaultValues: toStationFormValues(station),
@@ -50,7 +51,9 @@ export function StationFormScreen({ route, navigation }: StackRouteProps<'Statio
 
   const { mutate, isPending, error } = useMutation({
     mutationFn: (values: StationCreate) =>
-      stationId ? updateStation(district.id, stationId, values) : createStation(district.id, values),
+      stationId
+        ? updateStation(district.id, stationId, pickChangedFields(values, station ?? {}))
+        : createStation(district.id, values),
     onSuccess(savedStation) {
       upsertCachedItems(queryClient, district.id, 'station', [savedStation]);
       showToast('Station saved');
@@ -114,7 +117,7 @@ export function StationFormScreen({ route, navigation }: StackRouteProps<'Statio
         <ToggleRow
           isStandalone
           title="Count in district totals and fees"
-          subtitle="Turn this off if the same water is measured again further down."
+          subtitle="Turn this off if the same water is measured again further down. It applies to past months too."
           isOn={billableField.value}
           onChange={billableField.onChange}
         />

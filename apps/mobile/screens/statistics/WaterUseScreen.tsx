@@ -1,4 +1,4 @@
-import { addPeriods, isYearPeriod, type StationUsage, toLocalDate } from '@headgate/domain';
+import { addPeriods, isYearPeriod, type StationUsage, toLocalMonth } from '@headgate/domain';
 import { spacing } from '@headgate/theme';
 import Droplets from 'lucide-react-native/icons/droplets';
 import { type ReactNode, useState } from 'react';
@@ -40,7 +40,7 @@ function listPeriodsSince(firstMonth: string, latestPeriod: string): string[] {
 
 export function WaterUseScreen(): ReactNode {
   const district = useDistrict();
-  const currentMonth = toLocalDate(useNow(), district.timeZone).slice(0, 7);
+  const currentMonth = toLocalMonth(useNow(), district.timeZone);
   const [unit, setUnit] = useState<'month' | 'year'>('month');
   const [selectedMonth, setSelectedMonth] = useState<string>();
   const [isChoosingPeriod, setIsChoosingPeriod] = useState(false);

@@ -24,3 +24,13 @@ export const tileMetadataSchema = z.object({
   attribution: z.string(),
 });
 export type TileMetadata = z.infer<typeof tileMetadataSchema>;
+
+/** Returns a PATCH body with only the changed fields, so that a concurrent edit of the others is kept. */
+export function pickChangedFields<Input extends object>(input: Input, original: object): Partial<Input> {
+  const originalValues: Record<string, unknown> = { ...original };
+  return Object.fromEntries(
+    Object.entries(input).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(originalValues[name]),
+    ),
+  ) as Partial<Input>;
+}

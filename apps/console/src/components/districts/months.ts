@@ -1,9 +1,9 @@
-import { type FeeRate, formatLocalDate, toLocalDate } from '@headgate/domain';
+import { type FeeRate, formatLocalDate, toLocalMonth } from '@headgate/domain';
 import { getServerTimeMs } from '@/services/apiClient';
 
 /** Returns `YYYY-MM` by the server's clock. */
 export function getCurrentMonth(timeZone: string): string {
-  return toLocalDate(getServerTimeMs(), timeZone).slice(0, 7);
+  return toLocalMonth(getServerTimeMs(), timeZone);
 }
 
 export function formatMonth(month: string): string {

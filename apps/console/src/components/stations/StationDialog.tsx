@@ -71,7 +71,7 @@ export function StationDialog({ station }: { station?: Station }): ReactNode {
           control={control}
           name="billable"
           label="Count in district totals and fees"
-          description="Turn this off if the same water is measured again further down."
+          description="Turn this off if the same water is measured again further down. It applies to past months too."
         />
       </div>
     </FormDialog>
