@@ -76,14 +76,19 @@ function measureBucket(
   };
 }
 
-function sumMeasurements(measurements: readonly Measurement[]): MeteredVolume {
-  const sumVolumes = (key: 'volumeLitres' | 'reverseVolumeLitres'): number =>
-    measurements.reduce((total, measurement) => total + measurement[key], 0) / 1000;
-  return {
-    volumeM3: sumVolumes('volumeLitres'),
-    reverseVolumeM3: sumVolumes('reverseVolumeLitres'),
-    incomplete: measurements.some(({ incomplete }) => incomplete),
-  };
+function sumMeasurements(measurements: readonly Measurement[]): Measurement {
+  const total = { volumeLitres: 0, reverseVolumeLitres: 0, incomplete: false };
+  for (const { volumeLitres, reverseVolumeLitres, incomplete } of measurements) {
+    total.volumeLitres += volumeLitres;
+    total.reverseVolumeLitres += reverseVolumeLitres;
+    total.incomplete ||= incomplete;
+  }
+  return total;
+}
+
+function toMeteredVolume(measurements: readonly Measurement[]): MeteredVolume {
+  const { volumeLitres, reverseVolumeLitres, incomplete } = sumMeasurements(measurements);
+  return { volumeM3: volumeLitres / 1000, reverseVolumeM3: reverseVolumeLitres / 1000, incomplete };
 }
 
 export function createUsageReport(
@@ -109,12 +114,12 @@ export function createUsageReport(
     const measurements = buckets.map((bucket) =>
       measureBucket(bucket, expected, station.totals.get(bucket.period)),
     );
-    return { ...station, measurements };
+    return { ...station, measurements, periodTotal: sumMeasurements(measurements) };
   });
   const sumBucket = (summedRows: typeof rows, index: number): MeteredVolume =>
-    sumMeasurements(summedRows.flatMap(({ measurements }) => measurements[index] ?? []));
+    toMeteredVolume(summedRows.flatMap(({ measurements }) => measurements[index] ?? []));
   const sumPeriod = (summedRows: typeof rows): MeteredVolume =>
-    sumMeasurements(summedRows.flatMap(({ measurements }) => measurements));
+    toMeteredVolume(summedRows.map(({ periodTotal }) => periodTotal));
   const listMonthFees = (billedRows: typeof rows): string[] =>
     months.map(({ feeRatePerM3 }, index) =>
       calculateFee((isYear ? sumBucket(billedRows, index) : sumPeriod(billedRows)).volumeM3, feeRatePerM3),

@@ -1,5 +1,5 @@
 import { type BucketTotal, getPeriodDates, isYearPeriod } from '@headgate/domain';
-import { and, between, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client';
 import { stations } from '../../db/schema/stations';
 import { usageDays } from '../../db/schema/statistics';
@@ -42,30 +42,28 @@ export function listUsageStations(
     .where(and(eq(stations.districtId, districtId), stationId ? eq(id, stationId) : undefined));
 }
 
-/** Sums each station's usage days, up to `lastDate`, by month if `period` is a year, and otherwise by date. */
-export function listBucketTotals(
+type BucketTotalRow = BucketTotal & { stationId: string; period: string };
+
+/**
+ * Sums each station's usage days, up to `lastDate`, by month if `period` is a year, and otherwise by date.
+ * The result has a row per station and bucket, so it skips the query builder's row mapping.
+ */
+export async function listBucketTotals(
   db: Database,
   stationIds: readonly string[],
   period: string,
   lastDate?: string,
-): Promise<(BucketTotal & { stationId: string; period: string })[]> {
+): Promise<BucketTotalRow[]> {
   const { from, to } = getPeriodDates(period);
-  const bucketNumber = sql`date_part(${sql.raw(isYearPeriod(period) ? "'month'" : "'day'")}, ${usageDays.date})`;
-  return db
-    .select({
-      stationId: usageDays.stationId,
-      period: bucketNumber.mapWith((value) => `${period}-${String(value).padStart(2, '0')}`),
-      volumeLitres: sql`sum(${usageDays.volumeM3}) * 1000`.mapWith(Number),
-      reverseVolumeLitres: sql`round(sum(${usageDays.reverseVolumeM3}) * 1000)`.mapWith(Number),
-      coveredMs: sql`sum(${usageDays.coveredMs})`.mapWith(Number),
-    })
-    .from(usageDays)
-    .where(
-      and(
-        sql`${usageDays.stationId} = ANY(${sql.param(stationIds)})`,
-        between(usageDays.date, from, to),
-        lastDate ? lte(usageDays.date, lastDate) : undefined,
-      ),
-    )
-    .groupBy(usageDays.stationId, bucketNumber);
+  const bucketNumber = `date_part('${isYearPeriod(period) ? 'month' : 'day'}', date)`;
+  const { rows } = await db.$client.query<BucketTotalRow>(
+    `SELECT station_id AS "stationId", $1 || '-' || lpad(${bucketNumber}::text, 2, '0') AS period,
+        (sum(volume_m3) * 1000)::float8 AS "volumeLitres",
+        round(sum(reverse_volume_m3) * 1000)::float8 AS "reverseVolumeLitres",
+        sum(covered_ms)::float8 AS "coveredMs"
+      FROM usage_days WHERE station_id = ANY($2) AND date BETWEEN $3 AND least($4::date, $5::date)
+      GROUP BY station_id, ${bucketNumber}`,
+    [period, stationIds, from, to, lastDate],
+  );
+  return rows;
 }
