@@ -9,7 +9,7 @@ import { useRequiredContext } from './useRequiredContext';
 const APPEARANCE_KEY = 'headgate.appearance';
 
 export const appearances = ['system', 'light', 'dark'] as const;
-export type Appearance = (typeof appearances)[number];
+type Appearance = (typeof appearances)[number];
 
 interface Theme {
   scheme: ColorScheme;

@@ -13,7 +13,7 @@ const logSchema = z.object({
 });
 
 /** The events that this phone has handled. It exists from sign-in to sign-out. */
-export type NotificationLog = z.infer<typeof logSchema>;
+type NotificationLog = z.infer<typeof logSchema>;
 
 let lastOperation: Promise<unknown> = Promise.resolve();
 

@@ -3,7 +3,7 @@ import { type CheckInCreate, MAX_TRACK_BATCH_SIZE, type TrackPointCreate } from 
 // These types are a storage format, described in docs/inspections.md. An incompatible change needs a migration.
 
 /** Bounds the bytes that one append rewrites. */
-export const MAX_POINTS_PER_ENTRY = 50;
+const MAX_POINTS_PER_ENTRY = 50;
 const ENTRY_ID_LENGTH = 10;
 
 interface EntryBase {

@@ -2,7 +2,7 @@ import { test as baseTest, expect } from 'vitest';
 import { createTestDatabase } from './database';
 import { startTestServer } from './testServer';
 
-export { getTestInstant, TEST_DATE } from './testServer';
+export { getTestInstant } from './testServer';
 
 /** Each test gets a new server on an empty database, with the clock at 09:00 UTC on `TEST_DATE`. */
 export const test = baseTest.extend({

@@ -3,7 +3,7 @@ import { groupBy } from '@/utils/collections';
 
 type SeriesPoints = Pick<Series, 'resolution' | 'timestamps' | 'values'>;
 
-export interface LinePoint {
+interface LinePoint {
   /** Position in the range, from 0 to 1. */
   fraction: number;
   value: number;

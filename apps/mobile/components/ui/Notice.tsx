@@ -9,7 +9,7 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface NoticeProps {
+interface NoticeProps {
   tone: Tone;
   message: string;
   icon?: IconComponent;

@@ -13,7 +13,7 @@ import { Text } from './Text';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
-export interface SheetOption<Value> {
+interface SheetOption<Value> {
   value: Value;
   label: string;
   description?: string | undefined;
