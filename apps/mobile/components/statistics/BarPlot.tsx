@@ -9,8 +9,10 @@ import { plotOnlyProps } from './ChartFrame';
 const MAX_BAR_WIDTH = 36;
 /** Zero is a value, and must not look like a missing day. */
 const MIN_BAR_HEIGHT = 2;
-/** Below this width per period, the gaps between bars are about a pixel wide and show as irregular bands. */
-const MIN_SPACED_GROUP_WIDTH = 6;
+/** Share of a period's width that its bars fill. */
+const BAR_WIDTH_FRACTION = 0.74;
+/** Below this width per period, views snap to pixels and show irregular bands. */
+const MIN_WIDE_GROUP_WIDTH = 6;
 
 /** The bars of one period; a null value leaves its space empty. */
 export type BarGroup = readonly { value: number | null; color: string | undefined }[];
@@ -28,11 +30,14 @@ interface BarPlotProps {
   height: number;
 }
 
-function SpacedBars({ groups, axis, width, height }: BarPlotProps): ReactNode {
+function WideBars({ groups, axis, width, height }: BarPlotProps): ReactNode {
   const barCount = groups[0]?.length ?? 1;
   const groupWidth = width / groups.length;
   const barSpacing = Math.min(2, groupWidth * 0.04);
-  const barWidth = Math.min(MAX_BAR_WIDTH, (groupWidth * 0.74 + barSpacing) / barCount - barSpacing);
+  const barWidth = Math.min(
+    MAX_BAR_WIDTH,
+    (groupWidth * BAR_WIDTH_FRACTION + barSpacing) / barCount - barSpacing,
+  );
   const groupSpacing = groupWidth - barCount * (barWidth + barSpacing) + barSpacing;
   const sectionCount = axis.ticks.length - 1;
   const positiveSectionCount = axis.ticks.filter((tick) => tick > 0).length;
@@ -66,14 +71,15 @@ function SpacedBars({ groups, axis, width, height }: BarPlotProps): ReactNode {
   );
 }
 
-/** One series without gaps, as a single path: gifted-charts mounts five views per bar. */
-function AdjacentBars({ groups, axis, width, height }: BarPlotProps): ReactNode {
-  const barWidth = width / groups.length;
+/** One series as a single path: gifted-charts mounts five views per bar. */
+function NarrowBars({ groups, axis, width, height }: BarPlotProps): ReactNode {
+  const groupWidth = width / groups.length;
+  const barWidth = groupWidth * BAR_WIDTH_FRACTION;
   const scale = height / (axis.max - axis.min);
   const rectangles = groups.map(([bar], index) => {
     if (!bar || bar.value === null) return '';
     const barHeight = Math.max(MIN_BAR_HEIGHT, Math.abs(bar.value) * scale) * (bar.value < 0 ? -1 : 1);
-    return `M${index * barWidth} ${PLOT_TOP + axis.max * scale}h${barWidth}v${-barHeight}h${-barWidth}z`;
+    return `M${(index + 0.5) * groupWidth - barWidth / 2} ${PLOT_TOP + axis.max * scale}h${barWidth}v${-barHeight}h${-barWidth}z`;
   });
   return (
     <Svg width={width} height={PLOT_TOP + height}>
@@ -85,9 +91,9 @@ function AdjacentBars({ groups, axis, width, height }: BarPlotProps): ReactNode 
 export const BarPlot = memo(function BarPlot(props: BarPlotProps): ReactNode {
   const { groups, width } = props;
   const isSingleSeries = new Set(groups.flat().map(({ color }) => color)).size === 1;
-  return isSingleSeries && width / groups.length < MIN_SPACED_GROUP_WIDTH ? (
-    <AdjacentBars {...props} />
+  return isSingleSeries && width / groups.length < MIN_WIDE_GROUP_WIDTH ? (
+    <NarrowBars {...props} />
   ) : (
-    <SpacedBars {...props} />
+    <WideBars {...props} />
   );
 });
