@@ -1,4 +1,5 @@
 import { listAccessibilityViolations } from '../support/accessibility';
+import { respondWithServerError } from '../support/apiFaults';
 import { consoleFixtures, DESKTOP_VIEWPORT } from '../support/console';
 import { test as emptyDatabaseTest } from '../support/fixtures';
 import { demoAccounts, test as demoDatabaseTest, expect } from './fixtures';
@@ -82,9 +83,7 @@ for (const { name, linkNames, resourceName, isLong } of pages) {
     await expect(adminConsole.getText(/^Offline, data from/)).toBeVisible();
     await capturePage(`${name}-offline`);
 
-    await page.route(isResourceUrl, (route) =>
-      route.fulfill({ status: 500, json: { code: 'INTERNAL_ERROR', message: 'injected failure' } }),
-    );
+    await page.route(isResourceUrl, respondWithServerError);
     await page.reload();
     await expect(adminConsole.getText('Could not load')).toBeVisible();
     await capturePage(`${name}-error`);

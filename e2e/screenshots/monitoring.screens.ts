@@ -21,6 +21,12 @@ test('monitoring and gate control', async ({ phone, captureScreen }) => {
   await phone.pressButton('Set opening %');
   await phone.getInput('Opening').fill('40');
   await captureScreen('map-confirm');
+
+  await phone.page.setViewportSize({ width: 360, height: 640 });
+  await phone.page.reload();
+  await phone.openTab('Map');
+  await expect(phone.map.getByRole('button', { name: /Zoom in$/ }).first()).toBeVisible();
+  await captureScreen('map-clusters');
 });
 
 test('account and administration', async ({ phone, captureScreen }) => {

@@ -6,7 +6,7 @@ import { createTestClock, startTestServer } from '../../apps/server/test/testSer
 import { createPhone } from './phone';
 import { startPreviewServer } from './preview';
 
-export { getTestInstant, TEST_DATE } from '../../apps/server/test/testServer';
+export { getTestInstant } from '../../apps/server/test/testServer';
 export { expect };
 
 /** Each test gets a server on an empty database. Its jobs run, and its clock runs from 09:00 UTC on `TEST_DATE`. */

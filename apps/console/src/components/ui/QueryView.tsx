@@ -53,7 +53,7 @@ export function QueryView<Data>({
   return error ? (
     <EmptyState icon={CloudOff} tone="warning" title="Could not load" message={error.message}>
       <Button variant="secondary" onClick={refetchQueries}>
-        Try again
+        Retry
       </Button>
     </EmptyState>
   ) : (
