@@ -36,9 +36,13 @@ test('only an administrator is admitted, at the requested page, and signing out 
   await adminConsole.expectFieldError('Current password', /not your current password/);
   await adminConsole.fillForm({ 'Current password': DEMO_PASSWORD });
   await adminConsole.completeDialog('Save password');
+  const otherTab = await page.context().newPage();
+  await otherTab.goto(page.url());
+  await expect(otherTab.getByText(district.lead.user.email)).toBeVisible();
   await adminConsole.pressButton(/^Account/);
   await adminConsole.pressMenuItem('Sign out');
   await expect(page).toHaveTitle(/^Sign in/);
+  await expect(otherTab.locator('nav')).toHaveCount(0);
   expect(await listSessions()).toEqual([{ user_id: district.lead.user.id }]);
 });
 

@@ -8,10 +8,15 @@ import {
 import { api } from './apiClient';
 import { endSession, getSession, getToken, type Session, setSession, storeToken } from './session';
 
+/** Without it, another tab would treat a sign-out as an expiry, and keep its page hidden in the DOM. */
+const signOutChannel = new BroadcastChannel('headgate.console.signOut');
+signOutChannel.addEventListener('message', () => endSession('signOut'));
+
 /** Signs this browser out even if the server cannot be reached to revoke the token. */
 export async function signOut(): Promise<void> {
   await Promise.allSettled([api.post('/auth/logout')]);
   endSession('signOut');
+  signOutChannel.postMessage(null);
 }
 
 /** Returns null unless an administrator has signed in. Any other user's session is revoked. */

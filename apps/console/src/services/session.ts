@@ -7,7 +7,7 @@ export const SESSION_QUERY_KEY = 'session';
 
 export interface Session {
   profile: Profile;
-  /** True if the session ended without a sign-out in this tab. */
+  /** True if the session ended without a sign-out. */
   isExpired: boolean;
 }
 
