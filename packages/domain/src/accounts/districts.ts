@@ -2,15 +2,15 @@ import * as z from 'zod';
 import { nameSchema, supportedYearCheck } from '../common';
 
 /**
- * Returns the IANA spelling of `name`, or undefined if it is unknown. Accepts `UTC` and `Area/Location`
- * names only: an abbreviation (`EST`) or a bare offset (`+05:00`) would not follow daylight saving time.
+ * Accepts `UTC` and `Area/Location` names only: an abbreviation (`EST`)
+ * or a bare offset (`+05:00`) would not follow daylight saving time.
  */
-function findTimeZoneName(name: string): string | undefined {
-  if (!/^(UTC|[A-Za-z]+(\/[\w+-]+){1,2})$/.test(name)) return undefined;
+function isTimeZone(name: string): boolean {
+  if (!/^(UTC|[A-Za-z]+(\/[\w+-]+){1,2})$/.test(name)) return false;
   try {
-    return new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
   } catch {
-    return undefined;
+    return false;
   }
 }
 
@@ -43,12 +43,7 @@ export const districtCreateSchema = z.object({
     .trim()
     .toUpperCase()
     .regex(/^[A-Z]{3}$/, 'Enter a three-letter code such as USD'),
-  timeZone: z
-    .string()
-    .trim()
-    .max(64)
-    .overwrite((name) => findTimeZoneName(name) ?? name)
-    .refine(findTimeZoneName, 'Choose a time zone such as America/Boise'),
+  timeZone: z.string().trim().max(64).refine(isTimeZone, 'Choose a time zone such as America/Boise'),
 });
 export type DistrictCreate = z.infer<typeof districtCreateSchema>;
 

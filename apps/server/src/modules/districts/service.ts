@@ -24,6 +24,11 @@ function getAccessibleIds(user: User): string[] | undefined {
   return user.role === 'admin' ? undefined : user.districtIds;
 }
 
+/** Corrects the letter case of `timeZone`. */
+function normalizeTimeZone(timeZone: string): string {
+  return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+}
+
 export async function listUserDistricts({ db, clock }: ServerContext, user: User): Promise<District[]> {
   return (await repository.listDistrictRows(db, getAccessibleIds(user))).map((row) =>
     toDistrict(row, clock.now()),
@@ -46,6 +51,7 @@ export async function createDistrict(
 ): Promise<District> {
   const row = await repository.insertDistrict(db, {
     ...values,
+    timeZone: normalizeTimeZone(values.timeZone),
     feeRates: [{ effectiveMonth: null, feeRatePerM3 }],
   });
   return toDistrict(row, clock.now());
@@ -61,7 +67,7 @@ export async function updateDistrict(
     if (feeRateEffectiveMonth && !feeRatePerM3) throw createFieldError('feeRatePerM3', 'Enter the new rate');
     const previous = await repository.lockDistrict(tx, id);
     const nowMs = context.clock.now();
-    const timeZone = values.timeZone ?? previous.timeZone;
+    const timeZone = normalizeTimeZone(values.timeZone ?? previous.timeZone);
     const feeRates = feeRatePerM3
       ? addFeeRate(previous.feeRates, feeRateEffectiveMonth ?? toLocalMonth(nowMs, timeZone), feeRatePerM3)
       : previous.feeRates;
