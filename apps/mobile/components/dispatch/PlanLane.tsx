@@ -14,7 +14,7 @@ import { useDistrict } from '@/contexts/SessionContext';
 import { createStyleHook, useTheme } from '@/contexts/ThemeContext';
 import { useAppNavigation } from '@/navigation/types';
 import { getDeviationBadge } from './planStatus';
-import { getPositionPct, type TimelinePeriod } from './timeline';
+import { findPositionPct, getPositionPct, type TimelinePeriod } from './timeline';
 
 const BLOCK_HEIGHT = 28;
 const BLOCK_MARGIN = (heights.touchTarget - BLOCK_HEIGHT) / 2;
@@ -70,6 +70,7 @@ export function PlanLane({
     left: `${getPositionPct(period, interval.startMs)}%`,
     width: `${getWidthPct(interval)}%`,
   });
+  const nowPct = findPositionPct(period, nowMs);
   const draftTone = draft?.hasConflict ? 'danger' : 'primary';
 
   function handleFreeTimePress({ nativeEvent: { pageX } }: GestureResponderEvent): void {
@@ -125,9 +126,7 @@ export function PlanLane({
           </Touchable>
         );
       })}
-      {period.startMs <= nowMs && nowMs < period.endMs && (
-        <View style={[styles.nowLine, { left: `${getPositionPct(period, nowMs)}%` }]} />
-      )}
+      {nowPct !== null && <View style={[styles.nowLine, { left: `${nowPct}%` }]} />}
       {draft && draft.startMs < draft.endMs && (
         <View
           style={[

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useDistrict } from '@/contexts/SessionContext';
 import { createStyleHook } from '@/contexts/ThemeContext';
-import { getPositionPct, type TimelinePeriod } from './timeline';
+import { findPositionPct, getPositionPct, type TimelinePeriod } from './timeline';
 
 const AXIS_HEIGHT = 20;
 const NOW_LABEL_WIDTH = 44;
@@ -20,7 +20,7 @@ interface TimeAxisProps {
 export function TimeAxis({ period, nowMs, children }: TimeAxisProps): ReactNode {
   const styles = useStyles();
   const { timeZone } = useDistrict();
-  const nowPct = period.startMs <= nowMs && nowMs < period.endMs ? getPositionPct(period, nowMs) : null;
+  const nowPct = findPositionPct(period, nowMs);
   return (
     <View>
       <View aria-hidden style={styles.axis}>

@@ -56,6 +56,11 @@ export function getPositionPct(period: Interval, atMs: number): number {
   return Math.min(100, Math.max(0, ((atMs - period.startMs) / (period.endMs - period.startMs)) * 100));
 }
 
+/** Returns the position of `atMs` in `period`, or null if it lies outside. */
+export function findPositionPct(period: Interval, atMs: number): number | null {
+  return period.startMs <= atMs && atMs < period.endMs ? getPositionPct(period, atMs) : null;
+}
+
 /** Proposes a new plan at `requestedMs`, fitted into the free time between one gate's `plans`. */
 export function proposeInterval(
   requestedMs: number,
