@@ -35,7 +35,7 @@ test('the plan form does not draw a gate as free while its plans are unknown', a
   await phone.pressButton('Dispatch');
   await phone.pressButton('New plan');
   await expect(phone.getText(/^Other plans not loaded/)).toBeVisible();
-  await expect(phone.getText('This gate · Today')).toBeHidden();
+  await expect(phone.getText(/^This gate · /)).toBeHidden();
 
   await requests.release();
   await phone.pressButton(/^Other plans not loaded/);
